@@ -1,0 +1,2 @@
+export { comparePhotos } from './model/photo-order';
+export type * from './model/types';

@@ -1,0 +1,1 @@
+export { locateAsset } from './model/locate-asset';

@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../lib/context';
+import type { Adapters } from '../ports';
+
+export const [AdaptersContext, useAdapters] =
+  createRequiredContext<Adapters>('AdaptersContext');

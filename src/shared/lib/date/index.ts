@@ -1,0 +1,3 @@
+export * from './durations';
+export * from './local-date';
+export * from './utc-offset';

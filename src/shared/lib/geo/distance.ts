@@ -1,0 +1,23 @@
+export const EARTH_RADIUS_KM = 6371.0088;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+
+/** Haversine distance. Takes scalars because it runs once or more per photo. */
+export function getDistanceKm(
+  fromLat: number,
+  fromLon: number,
+  toLat: number,
+  toLon: number
+): number {
+  const latSine = Math.sin(((toLat - fromLat) * RADIANS_PER_DEGREE) / 2);
+  const lonSine = Math.sin(((toLon - fromLon) * RADIANS_PER_DEGREE) / 2);
+  const haversine =
+    latSine * latSine +
+    Math.cos(fromLat * RADIANS_PER_DEGREE) *
+      Math.cos(toLat * RADIANS_PER_DEGREE) *
+      lonSine *
+      lonSine;
+  return (
+    2 * EARTH_RADIUS_KM * Math.asin(haversine < 1 ? Math.sqrt(haversine) : 1)
+  );
+}

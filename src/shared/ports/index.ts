@@ -1,0 +1,10 @@
+export type * from './adapters';
+export type * from './device';
+export type * from './file-transfer';
+export type * from './key-value-storage';
+export type * from './map-renderer';
+export type * from './motion-sensor';
+export type * from './photo-library';
+export type * from './sql-database';
+export type * from './subject-segmenter';
+export * from './sync-store';
