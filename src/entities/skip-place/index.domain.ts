@@ -1,1 +1,2 @@
+export { createEverydayCheck, isPlaceValidOn } from './model/place-coverage';
 export type * from './model/types';

@@ -1,1 +1,2 @@
+export { countTrips, groupTripsByYear } from './model/trip-counts';
 export type * from './model/types';

@@ -1,2 +1,3 @@
+export * from './circle-index';
 export * from './coordinates';
 export * from './distance';

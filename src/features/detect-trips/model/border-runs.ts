@@ -1,0 +1,59 @@
+import { getDistanceKm } from '@/shared/lib/geo';
+import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
+
+import { MAX_GAP_MS } from './grouping';
+import type { PhotoGroup } from './types';
+
+const BORDER_RUN_RADIUS_KM = 2;
+
+function isContinuous(earlier: PhotoGroup, later: PhotoGroup): boolean {
+  const lastPhoto = earlier.photos[earlier.photos.length - 1];
+  return (
+    earlier.kind === 'domestic' &&
+    later.kind === 'domestic' &&
+    later.photos[0].takenAtMs - lastPhoto.takenAtMs <= MAX_GAP_MS
+  );
+}
+
+function* isAlongBorder(
+  before: PhotoGroup,
+  { photos }: PhotoGroup,
+  after: PhotoGroup
+): SlicedTask<boolean> {
+  const exit = before.photos[before.photos.length - 1];
+  const entry = after.photos[0];
+  let isNear = true;
+  yield* forEachChunk(photos.length, (start, end) => {
+    for (let index = start; isNear && index < end; index++) {
+      const { lat, lon } = photos[index];
+      isNear =
+        getDistanceKm(lat, lon, exit.lat, exit.lon) <= BORDER_RUN_RADIUS_KM ||
+        getDistanceKm(lat, lon, entry.lat, entry.lon) <= BORDER_RUN_RADIUS_KM;
+    }
+  });
+  return isNear;
+}
+
+/** Merges domestic runs A, B, A into the first A, which is mutated, when B stays at the border. */
+export function* mergeBorderRuns(
+  runs: readonly PhotoGroup[]
+): SlicedTask<PhotoGroup[]> {
+  const groups: PhotoGroup[] = [];
+  for (const run of runs) {
+    const before = groups.at(-2);
+    const middle = groups[groups.length - 1];
+    if (
+      before?.groupingKey === run.groupingKey &&
+      isContinuous(before, middle) &&
+      isContinuous(middle, run) &&
+      (yield* isAlongBorder(before, middle, run))
+    ) {
+      groups.pop();
+      for (const photo of middle.photos.concat(run.photos))
+        before.photos.push(photo);
+    } else {
+      groups.push(run);
+    }
+  }
+  return groups;
+}
