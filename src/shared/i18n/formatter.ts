@@ -1,0 +1,122 @@
+import memoize from 'lodash/memoize';
+import once from 'lodash/once';
+
+import { addDays, getUtcOffsetMs, type LocalDate } from '../lib/date';
+import type { DeviceLocale } from '../ports';
+import { resolveFormatTag, type Language } from './language';
+
+const DATE_STYLES = {
+  /** May 2026 */
+  monthYear: { year: 'numeric', month: 'long' },
+  /** May */
+  month: { month: 'short' },
+  /** 2026, 2026年 */
+  year: { year: 'numeric' },
+  /** 4, 4日 */
+  day: { day: 'numeric' },
+  /** May 4 */
+  monthDay: { month: 'short', day: 'numeric' },
+  /** May 4, 2026 */
+  date: { year: 'numeric', month: 'short', day: 'numeric' },
+  /** Monday, May 4 */
+  weekdayMonthDay: { weekday: 'long', month: 'long', day: 'numeric' },
+  /** Monday, May 4, 2026 */
+  full: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
+  /** Mon */
+  weekday: { weekday: 'short' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+type DateStyle = keyof typeof DATE_STYLES;
+
+const REFERENCE_SUNDAY = '2023-01-01';
+const METERS_PER_FOOT = 0.3048;
+const METERS_PER_MILE = 1609.344;
+
+export type Formatter = ReturnType<typeof createFormatter>;
+
+/** Formats in `language`, with the field order, clock and units of the phone's region. */
+export function createFormatter(language: Language, locale: DeviceLocale) {
+  const tag = resolveFormatTag(language, locale);
+  const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
+    new Intl.DateTimeFormat(tag, {
+      ...options,
+      timeZone: 'UTC',
+      calendar: 'gregory',
+    });
+  const getDateFormat = memoize((style: DateStyle) => {
+    const options: Intl.DateTimeFormatOptions = DATE_STYLES[style];
+    // Japanese dates abbreviate the weekday: 5月4日(月).
+    return createDateFormat(
+      language === 'ja' && options.weekday
+        ? { ...options, weekday: 'short' }
+        : options
+    );
+  });
+  const getTimeFormat = once(() =>
+    createDateFormat({
+      hour: 'numeric',
+      minute: '2-digit',
+      hourCycle: locale.uses24HourClock ? 'h23' : 'h12',
+    })
+  );
+  const numberFormat = new Intl.NumberFormat(tag, { maximumFractionDigits: 1 });
+
+  function formatDate(localDate: LocalDate, style: DateStyle = 'date'): string {
+    return getDateFormat(style).format(Date.parse(localDate));
+  }
+
+  /** Omits the fields that both dates share: "May 2 – 6, 2026", "2 – 6 May", "5月2日〜6日". */
+  function formatDateRange(
+    startDate: LocalDate,
+    endDate: LocalDate,
+    style: 'monthDay' | 'date' = 'date'
+  ): string {
+    if (startDate === endDate) return formatDate(startDate, style);
+    const joinDates = (startStyle: DateStyle, endStyle: DateStyle) =>
+      formatDate(startDate, startStyle) +
+      (language === 'ja' ? '〜' : ' – ') +
+      formatDate(endDate, endStyle);
+    if (startDate.slice(0, 4) !== endDate.slice(0, 4))
+      return joinDates(style, style);
+
+    const partialStyle =
+      startDate.slice(0, 7) === endDate.slice(0, 7) ? 'day' : 'monthDay';
+    if (language === 'ja') return joinDates(style, partialStyle);
+    const isDayFirst = /^\d/.test(formatDate(startDate, 'monthDay'));
+    if (isDayFirst) return joinDates(partialStyle, style);
+    const range = joinDates('monthDay', partialStyle);
+    return style === 'date'
+      ? `${range}, ${formatDate(endDate, 'year')}`
+      : range;
+  }
+
+  /** Meters or feet. */
+  function formatAltitude(meters: number): string {
+    const [unitMeters, unit] = locale.usesMetricUnits
+      ? [1, 'm']
+      : [METERS_PER_FOOT, 'ft'];
+    // Adding 0 turns -0 into 0.
+    return `${numberFormat.format(Math.round(meters / unitMeters) + 0)} ${unit}`;
+  }
+
+  return {
+    formatDate,
+    formatDateRange,
+    formatAltitude,
+    formatNumber: (value: number) => numberFormat.format(value),
+    /** `weekday` 0 is Sunday. */
+    formatWeekday: (weekday: number) =>
+      formatDate(addDays(REFERENCE_SUNDAY, weekday), 'weekday'),
+    /** The time of day in zone `tzId`. */
+    formatTime: (utcMs: number, tzId: string) =>
+      getTimeFormat().format(utcMs + getUtcOffsetMs(utcMs, tzId)),
+    formatDistance(meters: number): string {
+      const [unitMeters, unit, minMeters] = locale.usesMetricUnits
+        ? [1000, 'km', 1000]
+        : [METERS_PER_MILE, 'mi', 1000 * METERS_PER_FOOT];
+      return meters < minMeters
+        ? formatAltitude(meters)
+        : `${numberFormat.format(meters / unitMeters)} ${unit}`;
+    },
+  };
+}

@@ -1,0 +1,2 @@
+export type { Language } from './language';
+export { LocaleProvider, useLocale } from './locale-provider';
