@@ -1,1 +1,2 @@
 export * from './required-context';
+export * from './store-context';

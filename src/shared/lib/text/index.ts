@@ -1,1 +1,2 @@
+export * from './parse-json';
 export * from './search-text';

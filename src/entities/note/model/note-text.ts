@@ -1,0 +1,20 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+/** In graphemes. */
+export const MAX_NOTE_LENGTH = 200;
+
+/** Counts graphemes: an emoji sequence or a letter with combining marks is one. */
+export function countCharacters(text: string): number {
+  return countGraphemes(text);
+}
+
+/** True for white space, which includes U+3000, and zero-width characters. */
+export function isBlankText(text: string): boolean {
+  return /^[\s\u200B-\u200D\u2060]*$/.test(text);
+}
+
+export function isWithinLengthLimit(text: string): boolean {
+  return (
+    text.length <= MAX_NOTE_LENGTH || countCharacters(text) <= MAX_NOTE_LENGTH
+  );
+}

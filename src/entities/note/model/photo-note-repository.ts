@@ -1,0 +1,174 @@
+import noop from 'lodash/noop';
+import pLimit from 'p-limit';
+
+import type {
+  CollectionTransaction,
+  RecordStore,
+} from '@/shared/lib/record-store';
+
+import {
+  getNote,
+  hasDifferentText,
+  listReplacedRecords,
+  type NoteConflict,
+  type NoteEdit,
+} from './note-records';
+import {
+  NOTE_COLLECTIONS,
+  photoNoteSchema,
+  type PhotoNoteValue,
+} from './note-schema';
+import {
+  createPhotoKey,
+  deriveRecordKey,
+  mergePhotoKeys,
+  type CloudIdSource,
+} from './photo-key';
+import { createPhotoNoteIndex } from './photo-note-index';
+import type { Note, NotePhoto, PhotoLookup } from './types';
+
+type Transaction = CollectionTransaction<PhotoNoteValue>;
+
+export function createPhotoNoteRepository(
+  recordStore: RecordStore,
+  photoLibrary: CloudIdSource,
+  onChange: () => void
+) {
+  const collection = recordStore.openCollection<PhotoNoteValue>({
+    name: NOTE_COLLECTIONS.photo,
+    getSchema: () => photoNoteSchema,
+    isRestorable: hasDifferentText,
+  });
+  const { records, runTransaction } = collection;
+  const {
+    photosByKey,
+    groupRecordsByAssetId,
+    hasUnindexedRecord,
+    rebuildIndex,
+  } = createPhotoNoteIndex(collection, photoLibrary);
+  // Keeps saves in call order although each first awaits the photo library.
+  const runInOrder = pLimit(1);
+  let lastPhotoLookup: PhotoLookup | null = null;
+
+  collection.subscribeToChanges(() => {
+    onChange();
+    // After a failed lookup, new records stay unmatched until the next change or scan.
+    if (lastPhotoLookup)
+      resolveNotes(lastPhotoLookup, hasUnindexedRecord).catch(noop);
+  });
+
+  async function resolveNotes(
+    photoLookup: PhotoLookup,
+    isRequired?: () => boolean
+  ) {
+    lastPhotoLookup = photoLookup;
+    if (!(await rebuildIndex(photoLookup, isRequired))) return;
+    onChange();
+    await runTransaction(deleteSupersededRecords);
+  }
+
+  /** Only the author deletes a superseded record, so two phones never delete each other's. */
+  function deleteSupersededRecords({ setValue }: Transaction) {
+    groupRecordsByAssetId().forEach((group) =>
+      group.forEach(({ key, record }, index) => {
+        if (index > 0 && record.deviceId === recordStore.getDeviceId()) {
+          setValue(key, null, { isConcurrent: true });
+        }
+      })
+    );
+  }
+
+  function readNotes() {
+    const photoNotes = new Map<string, Note>();
+    const unmatchedPhotoNotes: Note[] = [];
+    const groups = groupRecordsByAssetId();
+    records.forEach((record, key) => {
+      const photo = photosByKey.get(key);
+      const note = getNote(
+        key,
+        record,
+        (photo ?? record.value.photo).localDate
+      );
+      if (!photo) unmatchedPhotoNotes.push(note);
+      else if (groups.get(photo.assetId)?.[0].key === key)
+        photoNotes.set(photo.assetId, note);
+    });
+    return { photoNotes, unmatchedPhotoNotes };
+  }
+
+  function mergeValue(
+    key: string,
+    { text, photo }: PhotoNoteValue
+  ): PhotoNoteValue {
+    const stored = records.get(key)?.value;
+    if (stored?.text === text) return stored;
+    return {
+      text,
+      photo: stored ? mergePhotoKeys(stored.photo, photo) : photo,
+    };
+  }
+
+  function deleteNote({ assetId }: NotePhoto, edit: NoteEdit) {
+    return runTransaction(({ setValue }) =>
+      groupRecordsByAssetId()
+        .get(assetId)
+        ?.forEach(({ key, record }, index) =>
+          setValue(key, null, {
+            isConcurrent: index > 0 || edit.isConcurrentWith(record),
+          })
+        )
+    );
+  }
+
+  async function saveNote(photo: NotePhoto, edit: NoteEdit) {
+    const { text } = edit;
+    if (text === null) return deleteNote(photo, edit);
+    const photoKey = await createPhotoKey(photo, photoLibrary, lastPhotoLookup);
+    return runTransaction(({ setValue }) => {
+      const displayed = groupRecordsByAssetId().get(photo.assetId)?.[0];
+      const key = displayed?.key ?? deriveRecordKey(photoKey);
+      setValue(key, mergeValue(key, { text, photo: photoKey }), {
+        isConcurrent: displayed
+          ? edit.isConcurrentWith(displayed.record)
+          : records.has(key),
+      });
+      photosByKey.set(key, photo);
+    });
+  }
+
+  function listConflicts(): NoteConflict[] {
+    return listReplacedRecords(collection).map(
+      ({ id, key, record, dismissText }) => {
+        const photo = photosByKey.get(key);
+        return {
+          replacedNote: {
+            ...getNote(id, record, (photo ?? record.value.photo).localDate),
+            target: photo ? { type: 'photo', photo } : null,
+          },
+          restoreText: () =>
+            runInOrder(() =>
+              runTransaction((transaction) => {
+                const displayed =
+                  photo && groupRecordsByAssetId().get(photo.assetId)?.[0];
+                const targetKey = displayed?.key ?? key;
+                transaction.setValue(
+                  targetKey,
+                  mergeValue(targetKey, record.value)
+                );
+                transaction.dismissReplacedVersion(key, record.updatedAtMs);
+              })
+            ),
+          dismissText,
+        };
+      }
+    );
+  }
+
+  return {
+    readNotes,
+    listConflicts,
+    saveNote: (photo: NotePhoto, edit: NoteEdit) =>
+      runInOrder(saveNote, photo, edit),
+    resolveNotes: (photoLookup: PhotoLookup) => resolveNotes(photoLookup),
+  };
+}

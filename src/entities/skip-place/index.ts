@@ -1,0 +1,2 @@
+export * from './index.domain';
+export * from './model/skip-place-context';

@@ -1,0 +1,3 @@
+export type * from './record-collection';
+export * from './record-store';
+export { recordVersionSchema } from './record-version';
