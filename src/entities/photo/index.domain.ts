@@ -1,2 +1,8 @@
 export { comparePhotos } from './model/photo-order';
 export type * from './model/types';
+export {
+  createPhotoRepository,
+  type PhotoRepository,
+} from './api/photo-repository';
+export { PHOTO_SCHEMA } from './api/photo-rows';
+export * from './api/photo-statements';

@@ -1,2 +1,4 @@
 export { countTrips, groupTripsByYear } from './model/trip-counts';
 export type * from './model/types';
+export * from './api/trip-repository';
+export * from './model/trip-store';

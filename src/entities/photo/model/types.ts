@@ -33,3 +33,14 @@ export type ExclusionReason =
   | 'hidden'
   | 'noTime'
   | 'noLocation';
+
+export interface ExcludedAsset {
+  assetId: string;
+  modifiedAtMs: number;
+  reason: ExclusionReason;
+}
+
+export interface DayPreview {
+  photoCount: number;
+  assetIds: string[];
+}

@@ -1,0 +1,4 @@
+export {
+  createDeviceStateStore,
+  type DeviceState,
+} from './model/device-state-store';

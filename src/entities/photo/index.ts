@@ -1,0 +1,3 @@
+export * from './api/use-photo-query';
+export * from './index.domain';
+export { PhotoImage } from './ui/photo-image';

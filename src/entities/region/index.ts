@@ -1,0 +1,3 @@
+export * from './index.domain';
+export * from './ui/region-index-context';
+export { usePlaceLabels } from './ui/use-place-labels';

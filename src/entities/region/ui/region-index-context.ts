@@ -1,0 +1,6 @@
+import { createRequiredContext } from '@/shared/lib/context';
+
+import type { RegionIndex } from '../model/types';
+
+export const [RegionIndexContext, useRegionIndex] =
+  createRequiredContext<RegionIndex>('RegionIndexContext');

@@ -1,0 +1,2 @@
+export * from './api/use-trips';
+export * from './index.domain';
