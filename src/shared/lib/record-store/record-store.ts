@@ -1,4 +1,5 @@
 import type { Clock, KeyValueStorage } from '../../ports';
+import { createRecordArchive } from './record-archive';
 import { createRecordCollection } from './record-collection';
 import { createRecordReplication } from './record-replication';
 import { createRecordTable, type CollectionDefinition } from './record-table';
@@ -29,5 +30,6 @@ export function createRecordStore({
     openCollection: <Value>(definition: CollectionDefinition<Value>) =>
       createRecordCollection(table, clock, definition),
     ...createRecordReplication(table),
+    ...createRecordArchive(table),
   };
 }

@@ -1,0 +1,2 @@
+export * from './index.domain';
+export * from './model/transfer-context';
