@@ -30,3 +30,13 @@ export function getLocalDate(utcMs: number, tzId: string): LocalDate {
     Math.floor((utcMs + getUtcOffsetMs(utcMs, tzId)) / DAY_MS)
   );
 }
+
+/** Counts weeks, which start on Monday, from the week of 1970-01-01, a Thursday. */
+export function toEpochWeek(epochDay: number): number {
+  return Math.floor((epochDay + 3) / 7);
+}
+
+/** True on Saturday and Sunday. */
+export function isWeekend(epochDay: number): boolean {
+  return toEpochWeek(epochDay + 2) !== toEpochWeek(epochDay);
+}

@@ -1,0 +1,3 @@
+export { generateLibrary } from './generate-library';
+export { createRandom } from './random';
+export type { LibraryOptions, SimulatedLibrary } from './types';
