@@ -1,0 +1,52 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Clock, Device, DeviceLocale } from '@/shared/ports';
+
+import packageJson from '../../package.json';
+
+export const systemClock: Clock = {
+  getNowMs: () => Date.now(),
+  scheduleTimeout(callback, delayMs) {
+    const timeoutId = setTimeout(callback, delayMs);
+    return () => clearTimeout(timeoutId);
+  },
+};
+
+const US_LOCALE: DeviceLocale = {
+  languageTags: ['en-US'],
+  countryCode: 'US',
+  usesMetricUnits: false,
+  uses24HourClock: false,
+  firstWeekday: 0,
+};
+
+export interface FakeDevice extends Device {
+  setForeground(isForeground: boolean): void;
+  setOnline(isOnline: boolean): void;
+}
+
+interface FakeDeviceOptions {
+  locale?: Partial<DeviceLocale>;
+  openSystemSettings?: Device['openSystemSettings'];
+}
+
+export function createFakeDevice({
+  locale,
+  openSystemSettings = async () => {},
+}: FakeDeviceOptions = {}): FakeDevice {
+  const deviceLocale = { ...US_LOCALE, ...locale };
+  const foreground = createStore<boolean>(() => true);
+  const online = createStore<boolean>(() => true);
+  return {
+    appVersion: packageJson.version,
+    getLocale: () => deviceLocale,
+    createUuid: () => crypto.randomUUID(),
+    openSystemSettings,
+    subscribeToAppState: (listener) =>
+      foreground.subscribe((isForeground) => listener(isForeground)),
+    subscribeToConnectivity: (listener) =>
+      online.subscribe((isOnline) => listener(isOnline)),
+    setForeground: foreground.setState,
+    setOnline: online.setState,
+  };
+}

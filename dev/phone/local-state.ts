@@ -1,0 +1,14 @@
+/** The simulated system's state lives in localStorage, apart from the app's own storage. */
+export function readLocalState<State>(key: string): Partial<State> {
+  return JSON.parse(localStorage.getItem(key) ?? '{}');
+}
+
+export function mergeLocalState<State>(
+  key: string,
+  fields: Partial<State>
+): void {
+  localStorage.setItem(
+    key,
+    JSON.stringify({ ...readLocalState(key), ...fields })
+  );
+}

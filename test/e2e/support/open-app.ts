@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import type { DevControls, PhoneSetup } from '../../../dev/phone/types';
+import { buildUrl, type UrlParameters } from '../../../dev/url-parameters';
+
+export interface OpenAppOptions
+  extends PhoneSetup, Partial<Omit<UrlParameters, 'onboarding' | 'panel'>> {
+  /** Defaults to 'skip'. */
+  onboarding?: 'skip' | 'show';
+}
+
+/** `window.devControls`, called from Node. */
+export type RemoteControls = {
+  [Name in Exclude<keyof DevControls, 'subscribeToStatus'>]: (
+    ...parameters: Parameters<DevControls[Name]>
+  ) => Promise<Awaited<ReturnType<DevControls[Name]>>>;
+};
+
+function createRemoteControls(page: Page): RemoteControls {
+  async function callControl(name: string, ...parameters: unknown[]) {
+    const handle = await page.waitForFunction(() => window.devControls!);
+    return handle.evaluate(
+      (controls, call) => Reflect.get(controls, call.name)(...call.parameters),
+      { name, parameters }
+    );
+  }
+  return new Proxy({} as RemoteControls, {
+    // Without the exception, `await` would treat the proxy as a promise.
+    get: (_target, name: string) =>
+      name === 'then' ? undefined : callControl.bind(null, name),
+  });
+}
+
+/** Loads the app without the panel, and resolves when it starts. The context needs a `baseURL`. */
+export async function openApp(
+  page: Page,
+  options: OpenAppOptions = {}
+): Promise<RemoteControls> {
+  const {
+    assets,
+    capabilities,
+    places,
+    notes,
+    preferences,
+    storage,
+    onboarding = 'skip',
+    ...parameters
+  } = options;
+  const setup = { assets, capabilities, places, notes, preferences, storage };
+  await page.addInitScript(
+    (devSetup) => {
+      window.devSetup = devSetup;
+    },
+    { ...setup, setupId: randomUUID() }
+  );
+  await page.goto(
+    buildUrl('', {
+      library: assets && 'custom',
+      onboarding: onboarding === 'skip' ? onboarding : undefined,
+      panel: 'hide',
+      ...parameters,
+    })
+  );
+  await page.waitForFunction(() => window.devControls);
+  return createRemoteControls(page);
+}
