@@ -62,8 +62,7 @@ export function createPhotoNoteRepository(
     isRequired?: () => boolean
   ) {
     lastPhotoLookup = photoLookup;
-    if (!(await rebuildIndex(photoLookup, isRequired))) return;
-    onChange();
+    if (await rebuildIndex(photoLookup, isRequired)) onChange();
     await runTransaction(deleteSupersededRecords);
   }
 
