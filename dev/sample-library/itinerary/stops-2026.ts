@@ -89,7 +89,7 @@ export const STOPS_2026 = [
   '2026-12-02T10:05+01 48.8545,2.3005,35 eiffel-tower champ-de-mars park*6',
   '2026-12-02T13:10+01 48.8562,2.3035,35 food*3',
   '2026-12-03T07:40+01 48.8534,2.3484,35 notre-dame',
-  '2026-12-03T10:20+01 48.8617,2.3329,34 carrousel-arch swans park*3',
+  '2026-12-03T10:20+01 48.8617,2.3329,34 swans carrousel-arch park*3',
   '2026-12-04T10:15+01 47.6171,1.5161,85 chambord',
   '2026-12-04T14:00+01 47.3249,1.0703,60 chenonceau chenonceau-river park*4',
   '2026-12-05T11:30+01 48.6297,-1.5093,8 mont-saint-michel sheep shore*3',
