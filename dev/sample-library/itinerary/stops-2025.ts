@@ -38,7 +38,7 @@ export const STOPS_2025 = [
   '2025-08-22T11:30+09 39.7521,141.0175,250 prairie-horses farm*9 park*5',
   '2025-08-23T18:40+09 39.7036,141.1527,130 taiko-festival food*4',
   '2025-08-24T11:20+09 38.3697,141.0632,4 heron shore*8',
-  // Five prefectures in one day, then Ehime
+  // Okayama, Kagawa, Tokushima, Kochi and Ehime, all on September 13
   '2025-09-13T07:30+09 34.6675,133.9358,6 heron park*5',
   '2025-09-13T10:10+09 34.3297,134.0442,10 bridge-cables park*4',
   '2025-09-13T13:00+09 33.8751,133.8353,380 forest-stream mountain*3',
