@@ -31,7 +31,8 @@ function createAsset(
   session: Session,
   { nextFloat }: Random
 ): LibraryAsset {
-  const isCoarseFix = session.altitude !== CRUISE_ALTITUDE_M && nextFloat() < 0.03;
+  const isCoarseFix =
+    session.altitude !== CRUISE_ALTITUDE_M && nextFloat() < 0.03;
   const error = isCoarseFix ? COARSE_ERROR_DEGREES : GPS_ERROR_DEGREES;
   const isPortrait = nextFloat() < 0.4;
   return {
@@ -61,12 +62,20 @@ export function createAssets(
   let cumulativeWeight = 0;
   sessions.forEach((session, sessionIndex) => {
     cumulativeWeight += session.weight;
-    const endIndex = sessionIndex + 1 + Math.round((extraCount * cumulativeWeight) / totalWeight);
+    const endIndex =
+      sessionIndex +
+      1 +
+      Math.round((extraCount * cumulativeWeight) / totalWeight);
     const count = endIndex - assets.length;
     const intervalMs = session.durationMs / count;
     let timeMs = session.startMs;
     for (let index = 0; index < count; index++) {
-      const asset = createAsset(assets.length, Math.round(timeMs), session, random);
+      const asset = createAsset(
+        assets.length,
+        Math.round(timeMs),
+        session,
+        random
+      );
       if (index > 0) applyExclusion(asset, random.nextFloat(0, 100));
       assets.push(asset);
       const step = random.nextFloat(0, 1.5);
@@ -74,5 +83,7 @@ export function createAssets(
       timeMs += isBurst ? BURST_INTERVAL_MS : step * intervalMs;
     }
   });
-  return assets.sort((first, second) => first.modifiedAtMs - second.modifiedAtMs);
+  return assets.sort(
+    (first, second) => first.modifiedAtMs - second.modifiedAtMs
+  );
 }

@@ -12,7 +12,11 @@ import type { LibraryOptions, Profile, SimulatedLibrary } from './types';
 function getDefaultYearCount(photoCount: number, profile: Profile): number {
   // Without a home every day is a trip day, which needs a photo.
   const minPhotosPerYear = profile === 'noFixedHome' ? 600 : 300;
-  return Math.min(0.3 * Math.cbrt(photoCount), photoCount / minPhotosPerYear, 30);
+  return Math.min(
+    0.3 * Math.cbrt(photoCount),
+    photoCount / minPhotosPerYear,
+    30
+  );
 }
 
 /** Simulates years of a person's photos. Equal options give an equal library. */
@@ -30,7 +34,7 @@ export function generateLibrary({
   const dayCount = Math.round(yearCount * 365.25);
   const range = { firstDay: lastDay - dayCount + 1, lastDay };
   const photosPerDay = photoCount / dayCount;
-  const meanDaysAtHome = Math.round(Math.max(11, 8 / photosPerDay));
+  const meanDaysAtHome = Math.round(Math.max(11, 14 / photosPerDay - 4));
   const extraSessionProbability = clamp(photosPerDay / 15, 0.05, 0.7);
   const photoDayProbability = Math.min(photoDaysPerWeek / 7, photosPerDay / 5);
 
@@ -40,7 +44,9 @@ export function generateLibrary({
       ? planNomadicStops(homeCountry, range, random)
       : planStopsFromHome(homeCountry, residences, meanDaysAtHome, random);
   const sessions = [
-    ...stops.flatMap((stop) => createStopSessions(stop, extraSessionProbability, random)),
+    ...stops.flatMap((stop) =>
+      createStopSessions(stop, extraSessionProbability, random)
+    ),
     ...residences.flatMap((residence) =>
       createEverydaySessions(residence, stops, photoDayProbability, random)
     ),
@@ -53,7 +59,10 @@ export function generateLibrary({
 
   return {
     assets: createAssets(sessions, photoCount, random),
-    home: { homeCountry, homeRegion: residences.at(-1)?.home.groupingKey ?? null },
+    home: {
+      homeCountry,
+      homeRegion: residences.at(-1)?.home.groupingKey ?? null,
+    },
     skipPlaces: listSkipPlaces(residences),
     tripCount: stops.length,
   };

@@ -22,7 +22,9 @@ interface Leg {
 }
 
 function listForeignDestinations(homeCountry: HomeCountry): Site[] {
-  return FOREIGN_DESTINATIONS.filter((site) => site.groupingKey !== homeCountry);
+  return FOREIGN_DESTINATIONS.filter(
+    (site) => site.groupingKey !== homeCountry
+  );
 }
 
 /** Stays of up to four weeks, one travel day apart, never twice in a row at one destination. */
@@ -31,12 +33,19 @@ export function planNomadicStops(
   range: DayRange,
   random: Random
 ): Stop[] {
-  const sites = listForeignDestinations(homeCountry).concat(DOMESTIC_DESTINATIONS[homeCountry]);
+  const sites = listForeignDestinations(homeCountry).concat(
+    DOMESTIC_DESTINATIONS[homeCountry]
+  );
   const stops: Stop[] = [];
   let origin = random.pickItem(sites);
-  for (let firstDay = range.firstDay + 1; firstDay <= range.lastDay; ) {
-    const destination = random.pickItem(sites.filter((site) => site !== origin));
-    const lastDay = Math.min(firstDay + random.nextInteger(3, 27), range.lastDay);
+  for (let firstDay = range.firstDay + 1; firstDay <= range.lastDay;) {
+    const destination = random.pickItem(
+      sites.filter((site) => site !== origin)
+    );
+    const lastDay = Math.min(
+      firstDay + random.nextInteger(3, 27),
+      range.lastDay
+    );
     stops.push({ origin, destination, firstDay, lastDay });
     origin = destination;
     firstDay = lastDay + 2;
@@ -77,9 +86,11 @@ export function planStopsFromHome(
       const destination = random.pickItem(residence.dayTripDestinations);
       return [{ destination, dayCount: 1 }];
     }
-    if (random.nextBoolean(0.33)) return [createForeignLeg(random.nextInteger(3, 9))];
+    if (random.nextBoolean(0.33))
+      return [createForeignLeg(random.nextInteger(3, 9))];
     const destinations = new Set([random.pickItem(domesticSites)]);
-    if (random.nextBoolean(0.25)) destinations.add(random.pickItem(domesticSites));
+    if (random.nextBoolean(0.25))
+      destinations.add(random.pickItem(domesticSites));
     return [...destinations].map((destination) => ({
       destination,
       dayCount: random.nextInteger(2, 3),

@@ -66,11 +66,18 @@ export function planResidences(
   const hasWorkplace = random.nextBoolean(0.5);
   return [
     createResidence(town, { firstDay, lastDay: moveDay - 1 }, false, random),
-    createResidence(nextTown, { firstDay: moveDay, lastDay }, hasWorkplace, random),
+    createResidence(
+      nextTown,
+      { firstDay: moveDay, lastDay },
+      hasWorkplace,
+      random
+    ),
   ];
 }
 
-export function listSkipPlaces(residences: readonly Residence[]): PointPlaceFields[] {
+export function listSkipPlaces(
+  residences: readonly Residence[]
+): PointPlaceFields[] {
   return residences.flatMap((residence, index) => {
     const { home, workplace, firstDay, lastDay } = residence;
     const createPlace = (site: Site, radiusKm: number): PointPlaceFields => ({

@@ -39,7 +39,10 @@ function createSession(
 }
 
 /** Window photos from the last part of the flight to `destination`. */
-function createFlightSession({ origin, destination, firstDay }: Stop, random: Random): Session[] {
+function createFlightSession(
+  { origin, destination, firstDay }: Stop,
+  random: Random
+): Session[] {
   const { lat, lon } = destination;
   const distanceKm = getDistanceKm(origin.lat, origin.lon, lat, lon);
   if (distanceKm < MIN_FLIGHT_KM || random.nextBoolean(0.4)) return [];
@@ -71,7 +74,15 @@ export function createStopSessions(
       if (hour > 9 && !random.nextBoolean(extraSessionProbability)) continue;
       const point = random.pickPointNear(destination, DESTINATION_RADIUS_KM);
       const weight = TRIP_WEIGHT * random.nextFloat(0.3, 1.7);
-      sessions.push(createSession(destination, point, day, hour + random.nextFloat(), weight));
+      sessions.push(
+        createSession(
+          destination,
+          point,
+          day,
+          hour + random.nextFloat(),
+          weight
+        )
+      );
     }
   }
   return sessions;
@@ -102,11 +113,16 @@ export function createEverydaySessions(
 
   const sessions: Session[] = [];
   for (let day = residence.firstDay; day <= residence.lastDay; day++) {
-    if (travelDays.has(day) || !random.nextBoolean(photoDayProbability)) continue;
+    if (travelDays.has(day) || !random.nextBoolean(photoDayProbability))
+      continue;
     const [site, point] = pickDaytimeLocation(day);
     // A birthday or a school event has as many photos as a trip.
-    const weight = random.nextBoolean(0.03) ? 2 * TRIP_WEIGHT : EVERYDAY_WEIGHT * random.nextFloat(0, 2);
-    sessions.push(createSession(site, point, day, random.nextFloat(9, 16), weight));
+    const weight = random.nextBoolean(0.03)
+      ? 2 * TRIP_WEIGHT
+      : EVERYDAY_WEIGHT * random.nextFloat(0, 2);
+    sessions.push(
+      createSession(site, point, day, random.nextFloat(9, 16), weight)
+    );
     if (random.nextBoolean(0.3))
       sessions.push(createSession(home, home, day, 19, EVERYDAY_WEIGHT));
   }

@@ -1,0 +1,147 @@
+import sumBy from 'lodash/sumBy';
+
+import type { SlicedTask } from '@/shared/lib/task';
+
+import {
+  countWeeks,
+  getDayRange,
+  getSpanDays,
+  getWeekShare,
+  sliceDays,
+  splitPeriods,
+} from './day-sets';
+import { fillTimeline, segmentTimeline } from './timeline';
+import type { DayRange, DaySet, Residence } from './types';
+
+/** No place belongs to the routine with photos in fewer separate weeks. */
+export const MIN_WEEK_COUNT = 7;
+/** A longer time without a photo ends a period, so yearly visits never add up. */
+export const MAX_GAP_DAYS = 110;
+
+/** More weeks with photos only elsewhere end a period. */
+const MAX_ABSENT_WEEKS = 6;
+/** With more weeks of photos only elsewhere, the user did not live in the first or last home. */
+const MAX_UNEXPLAINED_WEEKS = 26;
+const MIN_CURRENT_SPAN_DAYS = 56;
+const MIN_PAST_SPAN_DAYS = 100;
+const MIN_NOMADIC_SPAN_DAYS = 180;
+const LONG_SPAN_DAYS = 365;
+const MIN_LONG_WEEK_SHARE = 0.3;
+const MIN_SHORT_WEEK_SHARE = 0.4;
+const MAX_SHORT_AWAY_SHARE = 0.35;
+/** Photo days elsewhere that are at most this far apart are one absence. */
+const MAX_TRAVEL_GAP_DAYS = 3;
+/** When homes explain less of the library, long stays are the user's way of traveling. */
+const MIN_SETTLED_SHARE = 1 / 3;
+
+function countWeeksIn(allDays: number[], firstDay: number, lastDay: number) {
+  return countWeeks(sliceDays(allDays, { firstDay, lastDay }));
+}
+
+/** The share of the span of `period` in which photos show the user elsewhere. */
+function getAwayShare(period: number[], allDays: number[]): number {
+  const presentDays = new Set(period);
+  const days = sliceDays(allDays, getDayRange(period));
+  let awayDayCount = 0;
+  days.forEach((day, index) => {
+    if (presentDays.has(day)) return;
+    const gapDays = day - days[index - 1];
+    const isSameAbsence =
+      gapDays <= MAX_TRAVEL_GAP_DAYS && !presentDays.has(days[index - 1]);
+    awayDayCount += isSameAbsence ? gapDays : 1;
+  });
+  return awayDayCount / getSpanDays(period);
+}
+
+function isResidentPeriod(
+  period: number[],
+  allDays: number[],
+  minPastSpanDays: number
+): boolean {
+  if (countWeeks(period) < MIN_WEEK_COUNT) return false;
+  const spanDays = getSpanDays(period);
+  const weekShare = getWeekShare(period, allDays);
+  if (spanDays >= LONG_SPAN_DAYS) return weekShare >= MIN_LONG_WEEK_SHARE;
+  const { lastDay } = getDayRange(period);
+  const isCurrent =
+    countWeeksIn(allDays, lastDay + 1, Infinity) < MAX_ABSENT_WEEKS;
+  return (
+    spanDays >= (isCurrent ? MIN_CURRENT_SPAN_DAYS : minPastSpanDays) &&
+    weekShare >= MIN_SHORT_WEEK_SHARE &&
+    getAwayShare(period, allDays) <= MAX_SHORT_AWAY_SHARE
+  );
+}
+
+/** Trims each segment to the periods in which the user lived there, and drops those without one. */
+function* confirmSegments<Area extends DaySet>(
+  segments: readonly Residence<Area>[],
+  allDays: number[],
+  minPastSpanDays: number
+): SlicedTask<Residence<Area>[]> {
+  const isAbsence = ({ firstDay, lastDay }: DayRange) =>
+    lastDay - firstDay >= MAX_GAP_DAYS ||
+    (lastDay - firstDay > (MAX_ABSENT_WEEKS - 1) * 7 &&
+      countWeeksIn(allDays, firstDay, lastDay) > MAX_ABSENT_WEEKS);
+  const confirmed: Residence<Area>[] = [];
+  for (const segment of segments) {
+    const days = sliceDays(segment.area.days, segment);
+    for (const period of splitPeriods(days, isAbsence)) {
+      yield;
+      if (isResidentPeriod(period, allDays, minPastSpanDays))
+        confirmed.push({ area: segment.area, ...getDayRange(period) });
+    }
+  }
+  return confirmed;
+}
+
+/** The range of `days`, unbounded at each end that is near that end of the library. */
+function getOpenRange(
+  { firstDay, lastDay }: DayRange,
+  allDays: number[],
+  maxWeekCount: number
+): DayRange {
+  return {
+    firstDay:
+      countWeeksIn(allDays, -Infinity, firstDay - 1) < maxWeekCount
+        ? -Infinity
+        : firstDay,
+    lastDay:
+      countWeeksIn(allDays, lastDay + 1, Infinity) < maxWeekCount
+        ? Infinity
+        : lastDay,
+  };
+}
+
+/**
+ * Finds in which of `areas` the user lived, in time order. `allDays` are the days with a photo in
+ * any area. The current home has an infinite `lastDay`.
+ */
+export function* findResidences<Area extends DaySet>(
+  areas: readonly Area[],
+  allDays: number[]
+): SlicedTask<Residence<Area>[]> {
+  const segments = yield* segmentTimeline(
+    areas.filter((area) => area.days.length >= MIN_WEEK_COUNT)
+  );
+  const periods = yield* confirmSegments(segments, allDays, MIN_PAST_SPAN_DAYS);
+  const settledWeekCount = sumBy(periods, (period) =>
+    countWeeks(sliceDays(allDays, period))
+  );
+  if (settledWeekCount <= MIN_SETTLED_SHARE * countWeeks(allDays)) {
+    const stays = yield* confirmSegments(
+      periods,
+      allDays,
+      MIN_NOMADIC_SPAN_DAYS
+    );
+    return stays.map((stay) => ({
+      ...stay,
+      ...getOpenRange(stay, allDays, MAX_ABSENT_WEEKS),
+    }));
+  }
+  const { firstDay } = getDayRange(periods[0].area.days);
+  const { lastDay } = getDayRange(periods[periods.length - 1].area.days);
+  return fillTimeline(
+    periods,
+    getOpenRange({ firstDay, lastDay }, allDays, MAX_UNEXPLAINED_WEEKS)
+  );
+}
