@@ -1,0 +1,10 @@
+export { systemClock } from './clock';
+export { createSyncStore } from './cloud-kit';
+export { createDevice } from './device';
+export { createFileTransfer } from './file-transfer';
+export { createKeyValueStorage } from './key-value-storage';
+export { createMotionSensor } from './motion-sensor';
+export type { PhonePlatform } from './phone-platform';
+export { createPhotoLibrary } from './photo-library';
+export { createSqlDatabase } from './sql-database';
+export { createSubjectSegmenter } from './subject-segmenter';

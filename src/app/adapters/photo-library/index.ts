@@ -1,0 +1,2 @@
+export { toLocalId } from './asset-id';
+export { createPhotoLibrary } from './photo-library';
