@@ -3,6 +3,8 @@ import type { LibraryAsset } from '@/shared/ports';
 export interface AssetLiteral extends Partial<LibraryAsset> {
   /** ISO 8601 with an offset, such as `2024-05-03T10:00+09:00`. Sets `takenAtMs`. */
   time?: string;
+  /** The sample image to show in the browser. Defaults to a generic one. */
+  imageName?: string;
 }
 
 /** Omitted fields describe a landscape photo without a capture time or location. */

@@ -1,23 +1,55 @@
-import { type Adapters, SyncError } from '@/shared/ports';
+import type { Adapters } from '@/shared/ports';
 
 import { browserFileTransfer } from '../adapters/browser-file-transfer';
 import { getBrowserLocale } from '../adapters/browser-locale';
-import { createFakeDevice, systemClock } from '../adapters/fake-device';
+import {
+  createFakeDevice,
+  type FakeDevice,
+  systemClock,
+} from '../adapters/fake-device';
 import { createIndexedDbStorage } from '../adapters/indexed-db-storage';
 import { pointerMotionSensor } from '../adapters/pointer-motion-sensor';
 import { applyStorageLimit } from '../adapters/storage-limit';
 import { createWorkerDatabase } from '../adapters/worker-database';
 import { loadFonts } from '../fonts';
+import {
+  createBrowserZoneStorage,
+  createFakeCloud,
+  createFakeSyncStore,
+} from '../sync';
 import { SYSTEM_STRINGS } from '../system-ui/strings';
 import { showSystemSettings } from '../system-ui/system-settings';
 import type { UrlParameters } from '../url-parameters';
 import { createDevControls } from './dev-controls';
 import { loadLibrarySource } from './library-source';
+import { runOncePerVersion } from './local-state';
 import { createPhoneLibrary } from './phone-library';
-import { createSystemStore } from './system-store';
+import { applySetup, completeOnboarding } from './presets';
+import { createSystemStore, type SystemStore } from './system-store';
+
+function followSystemState(
+  system: SystemStore,
+  device: FakeDevice,
+  syncStore: ReturnType<typeof createFakeSyncStore>
+) {
+  function applyState() {
+    const { accountId, isForeground, isOnline, isQuotaExceeded } =
+      system.getState();
+    // The server must be reachable before the app learns that it is online.
+    syncStore.setConditions({ accountId, isOnline, isQuotaExceeded });
+    device.setOnline(isOnline);
+    device.setForeground(isForeground);
+  }
+  applyState();
+  system.subscribe(applyState);
+  document.addEventListener('visibilitychange', () =>
+    system.setState({ isForeground: !document.hidden })
+  );
+}
 
 /** Assembles the stand-ins of one simulated phone from its saved state. */
 export async function createPhone(parameters: UrlParameters) {
+  const namespace = `tabiobi/${parameters.device}`;
   const locale = getBrowserLocale(parameters.language);
   const language = locale.languageTags[0].startsWith('ja') ? 'ja' : 'en';
   const strings = SYSTEM_STRINGS[language];
@@ -27,8 +59,15 @@ export async function createPhone(parameters: UrlParameters) {
     loadLibrarySource(parameters),
   ]);
 
-  const system = createSystemStore(parameters.device);
-  const photoLibrary = createPhoneLibrary(source, parameters, strings);
+  const system = createSystemStore(`${namespace}/system`);
+  const { photoLibrary, subjectSegmenter } = createPhoneLibrary(
+    source,
+    parameters,
+    strings
+  );
+  const syncStore = createFakeSyncStore(
+    createFakeCloud(createBrowserZoneStorage())
+  );
   const device = createFakeDevice({
     locale,
     async openSystemSettings() {
@@ -38,16 +77,8 @@ export async function createPhone(parameters: UrlParameters) {
       );
     },
   });
-  device.setOnline(system.getState().isOnline);
-  system.subscribe(({ isForeground, isOnline }) => {
-    device.setForeground(isForeground);
-    device.setOnline(isOnline);
-  });
-  document.addEventListener('visibilitychange', () =>
-    controls.setForeground(!document.hidden)
-  );
+  followSystemState(system, device, syncStore);
 
-  const namespace = `tabiobi/${parameters.device}`;
   const adapters: Adapters = {
     clock: systemClock,
     database: createWorkerDatabase(`${namespace}/sqlite/${source.libraryId}`),
@@ -57,21 +88,30 @@ export async function createPhone(parameters: UrlParameters) {
     motionSensor: pointerMotionSensor,
     photoLibrary,
     storage: createIndexedDbStorage(`${namespace}/storage`),
-    subjectSegmenter: { segmentSubject: async () => 'unsupported' },
-    syncStore: {
-      getStatus: async () => ({ state: 'unsupported' }),
-      pushRecord: () => Promise.reject(new SyncError('signedOut')),
-      pullRecords: () => Promise.reject(new SyncError('signedOut')),
-      subscribeToChanges: () => () => {},
-    },
+    subjectSegmenter,
+    syncStore,
   };
   const controls = createDevControls(adapters, photoLibrary, system);
 
+  const setup = window.devSetup;
+  if (parameters.onboarding === 'skip') {
+    await runOncePerVersion(`${namespace}/onboarding`, source.libraryId, () =>
+      completeOnboarding(
+        adapters,
+        setup?.places ? { ...source, skipPlaces: [] } : source
+      )
+    );
+  }
+  if (setup) {
+    await runOncePerVersion(`${namespace}/setup`, setup.setupId, () => {
+      system.setState({ ...setup.system });
+      return applySetup(adapters, setup, photoLibrary.getAllAssets());
+    });
+  }
+
+  const isStorageFull = () => system.getState().isStorageFull;
   return {
-    adapters: {
-      ...adapters,
-      ...applyStorageLimit(adapters, () => system.getState().isStorageFull),
-    },
+    adapters: { ...adapters, ...applyStorageLimit(adapters, isStorageFull) },
     controls,
   };
 }

@@ -12,3 +12,14 @@ export function mergeLocalState<State>(
     JSON.stringify({ ...readLocalState(key), ...fields })
   );
 }
+
+/** Runs `task` unless it has completed for this `version` last. */
+export async function runOncePerVersion(
+  key: string,
+  version: string,
+  task: () => Promise<void>
+): Promise<void> {
+  if (localStorage.getItem(key) === version) return;
+  await task();
+  localStorage.setItem(key, version);
+}

@@ -1,9 +1,17 @@
+import type { ImageSize } from '@/shared/ports';
+
 import type { CollectionState } from '../adapters/asset-collection';
+import { createAsset } from '../adapters/asset-literal';
 import { createFakePhotoLibrary } from '../adapters/fake-photo-library';
+import {
+  createSampleSegmenter,
+  getSampleImageUri,
+  pickGenericImage,
+} from '../sample-library';
 import { createLibraryPrompts } from '../system-ui/library-prompts';
 import type { SystemStrings } from '../system-ui/strings';
 import { buildUrl, type UrlParameters } from '../url-parameters';
-import type { LibrarySource } from './library-source';
+import type { LibrarySource, SourceAsset } from './library-source';
 import { mergeLocalState, readLocalState } from './local-state';
 
 /** Once access changes, the `access` parameter must not restore the old level on reload. */
@@ -26,8 +34,25 @@ export function createPhoneLibrary(
   const accessKey = `tabiobi/${device}/access`;
   const editsKey = `tabiobi/${device}/edits/${source.libraryId}`;
   const assetIdPrefix = device === 'a' ? '' : `${device}:`;
-  const getImageUri: LibrarySource['getImageUri'] = (assetId, size) =>
-    source.getImageUri(assetId.slice(assetIdPrefix.length), size);
+
+  function getAsset(assetId: string): SourceAsset {
+    // The system picker shows unreadable assets, and the app one that was just deleted.
+    return (
+      photoLibrary.getReadableAsset(assetId) ??
+      source.assets.find(
+        (asset) => assetIdPrefix + asset.assetId === assetId
+      ) ??
+      createAsset({ assetId })
+    );
+  }
+
+  const getImageName = (asset: SourceAsset) =>
+    asset.imageName ?? pickGenericImage(asset);
+
+  function getImageUri(assetId: string, size: ImageSize) {
+    const asset = getAsset(assetId);
+    return asset.previewUri ?? getSampleImageUri(getImageName(asset), size);
+  }
 
   if (onboarding === 'skip' && localStorage.getItem(accessKey) === null) {
     mergeLocalState(accessKey, { access: 'granted' });
@@ -50,5 +75,9 @@ export function createPhoneLibrary(
     mergeLocalState(accessKey, { access: nextAccess });
     removeAccessParameter();
   });
-  return photoLibrary;
+  const subjectSegmenter = createSampleSegmenter((assetId) => {
+    const asset = getAsset(assetId);
+    return asset.previewUri ? null : getImageName(asset);
+  });
+  return { photoLibrary, subjectSegmenter };
 }

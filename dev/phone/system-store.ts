@@ -1,24 +1,21 @@
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
-import type { PhoneStatus } from './types';
+import { DEFAULT_ACCOUNT_ID } from '../sync';
+import type { SystemState } from './types';
 
-export const ACCOUNT_IDS = ['account-1', 'account-2'] as const;
-
-type SystemState = Omit<PhoneStatus, 'access' | 'assetCount'>;
-
-export function createSystemStore(device: string) {
+export function createSystemStore(storageKey: string) {
   return createStore<SystemState>()(
     persist(
       (): SystemState => ({
         isForeground: true,
         isOnline: true,
         isStorageFull: false,
-        accountId: ACCOUNT_IDS[0],
+        accountId: DEFAULT_ACCOUNT_ID,
         isQuotaExceeded: false,
       }),
       {
-        name: `tabiobi/${device}/system`,
+        name: storageKey,
         // An app always launches into the foreground.
         partialize: (state) => ({ ...state, isForeground: true }),
       }

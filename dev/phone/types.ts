@@ -1,3 +1,5 @@
+import type { DeviceState } from '@/entities/device-state/index.domain';
+import type { Preferences } from '@/entities/preference/index.domain';
 import type { SkipPlaceFields } from '@/entities/skip-place/index.domain';
 import type {
   LibraryAsset,
@@ -8,7 +10,9 @@ import type {
 import type { AssetLiteral } from '../adapters/asset-literal';
 import type { FakePhotoLibrary } from '../adapters/fake-photo-library';
 
-type NoteLiteral = { text: string } & ({ date: string } | { assetId: string });
+export type NoteLiteral = { text: string } & (
+  { date: string } | { assetId: string }
+);
 
 /** Initial data that a test or benchmark injects before the page loads. */
 export interface PhoneSetup {
@@ -18,14 +22,14 @@ export interface PhoneSetup {
   /** Replaces the Places to Skip that `onboarding=skip` presets. */
   places?: SkipPlaceFields[];
   notes?: NoteLiteral[];
-  preferences?: Record<string, unknown>;
+  preferences?: Partial<Preferences>;
+  deviceState?: Partial<DeviceState>;
+  system?: Partial<SystemState>;
   /** Raw key-value entries, written last. */
   storage?: Record<string, string>;
 }
 
-export interface PhoneStatus {
-  access: PhotoAccess;
-  assetCount: number;
+export interface SystemState {
   isForeground: boolean;
   isOnline: boolean;
   isStorageFull: boolean;
@@ -43,7 +47,7 @@ export interface DevControls extends Pick<
   | 'expireChangeTokens'
   | 'failNextMutation'
 > {
-  getStatus(): PhoneStatus;
+  getStatus(): SystemState & { access: PhotoAccess; assetCount: number };
   /** Returns the unsubscribe function. */
   subscribeToStatus(listener: () => void): () => void;
   /** Sends the app to the background and back, as a visit to the system Settings does. */

@@ -38,16 +38,16 @@ export async function openApp(
   options: OpenAppOptions = {}
 ): Promise<RemoteControls> {
   const {
-    assets,
-    capabilities,
-    places,
-    notes,
-    preferences,
-    storage,
+    library = options.assets && 'custom',
+    access,
+    language,
+    device,
+    photoCount,
+    seed,
+    systemBars,
     onboarding = 'skip',
-    ...parameters
+    ...setup
   } = options;
-  const setup = { assets, capabilities, places, notes, preferences, storage };
   await page.addInitScript(
     (devSetup) => {
       window.devSetup = devSetup;
@@ -56,10 +56,15 @@ export async function openApp(
   );
   await page.goto(
     buildUrl('', {
-      library: assets && 'custom',
+      library,
+      access,
+      language,
+      device,
+      photoCount,
+      seed,
+      systemBars,
       onboarding: onboarding === 'skip' ? onboarding : undefined,
       panel: 'hide',
-      ...parameters,
     })
   );
   await page.waitForFunction(() => window.devControls);

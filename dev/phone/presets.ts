@@ -1,0 +1,107 @@
+import chunk from 'lodash/chunk';
+import keyBy from 'lodash/keyBy';
+
+import { createDeviceStateStore } from '@/entities/device-state/index.domain';
+import { createNoteStore, type NoteTarget } from '@/entities/note/index.domain';
+import { createPreferenceStore } from '@/entities/preference/index.domain';
+import { createSkipPlaceStore } from '@/entities/skip-place/index.domain';
+import { getLocalDate } from '@/shared/lib/date';
+import { createRecordStore } from '@/shared/lib/record-store';
+import type { Adapters, LibraryAsset } from '@/shared/ports';
+
+import type { LibrarySource } from './library-source';
+import type { NoteLiteral, PhoneSetup } from './types';
+
+const PRESET_KEY_PREFIX = 'preset-';
+const NOTE_BATCH_SIZE = 100;
+
+async function loadStores({ clock, device, photoLibrary, storage }: Adapters) {
+  const recordStore = createRecordStore({
+    storage,
+    clock,
+    createUuid: device.createUuid,
+  });
+  const noteStore = createNoteStore({ recordStore, photoLibrary });
+  const preferenceStore = createPreferenceStore(recordStore);
+  const skipPlaceStore = createSkipPlaceStore(recordStore);
+  const deviceStateStore = createDeviceStateStore(storage);
+  await Promise.all([recordStore.load(), deviceStateStore.getState().load()]);
+  return {
+    ...noteStore.getState(),
+    ...preferenceStore.getState(),
+    ...skipPlaceStore.getState(),
+    ...deviceStateStore.getState(),
+  };
+}
+
+/** Stores the answers that fit `source`, in place of those preset for another library. */
+export async function completeOnboarding(
+  adapters: Adapters,
+  { libraryId, homeCountry, homeRegion, skipPlaces }: LibrarySource
+): Promise<void> {
+  const stores = await loadStores(adapters);
+  await stores.applySuggestedHome({ homeCountry, homeRegion });
+  for (const { id } of stores.skipPlaces) {
+    if (id.includes(PRESET_KEY_PREFIX)) await stores.deleteSkipPlace(id);
+  }
+  for (const [index, fields] of skipPlaces.entries()) {
+    await stores.addSuggestedSkipPlace(
+      fields,
+      `${PRESET_KEY_PREFIX}${libraryId}-${index}`
+    );
+  }
+  await stores.updateDeviceState({ isOnboardingComplete: true });
+}
+
+function getNoteTarget(
+  note: NoteLiteral,
+  assetsById: Partial<Record<string, LibraryAsset>>
+): NoteTarget {
+  if ('date' in note) return { type: 'day', localDate: note.date };
+  const { assetId } = note;
+  const {
+    takenAtMs = null,
+    lat = null,
+    lon = null,
+  } = assetsById[assetId] ?? {};
+  if (takenAtMs === null || lat === null || lon === null) {
+    throw new Error(
+      `A photo note needs an asset with a time and location: assetId=${assetId}`
+    );
+  }
+  // The app takes the local date from the photo once it has matched the note.
+  const localDate = getLocalDate(takenAtMs, 'UTC');
+  return { type: 'photo', photo: { assetId, takenAtMs, lat, lon, localDate } };
+}
+
+/** A save takes time linear in the store's size, so each batch goes through a store that starts empty. */
+async function saveNotes(
+  adapters: Adapters,
+  notes: NoteLiteral[],
+  assets: LibraryAsset[]
+) {
+  const assetsById = keyBy(assets, 'assetId');
+  const storage = { ...adapters.storage, listEntries: async () => [] };
+  await Promise.all(
+    chunk(notes, NOTE_BATCH_SIZE).map(async (batch) => {
+      const { saveNote } = await loadStores({ ...adapters, storage });
+      for (const note of batch)
+        await saveNote(getNoteTarget(note, assetsById), note.text);
+    })
+  );
+}
+
+export async function applySetup(
+  adapters: Adapters,
+  setup: PhoneSetup,
+  assets: LibraryAsset[]
+): Promise<void> {
+  const stores = await loadStores(adapters);
+  if (setup.preferences) await stores.updatePreferences(setup.preferences);
+  if (setup.deviceState) await stores.updateDeviceState(setup.deviceState);
+  for (const fields of setup.places ?? []) await stores.addSkipPlace(fields);
+  if (setup.notes) await saveNotes(adapters, setup.notes, assets);
+  for (const [key, value] of Object.entries(setup.storage ?? {})) {
+    await adapters.storage.setItem(key, value);
+  }
+}
