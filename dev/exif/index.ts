@@ -1,0 +1,1 @@
+export { isPhotoFileName, readExifAsset } from './read-exif-asset';
