@@ -1,19 +1,60 @@
 import '../styles/global.css';
 
-import type { ComponentType } from 'react';
-import { Text } from 'react-native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ComponentType } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { AdaptersContext } from '@/shared/dependencies';
+import { loadBundledRegionIndex } from '@/entities/region';
 import type { Adapters } from '@/shared/ports';
+import { ToastHost } from '@/shared/ui';
+
+import { createServices, loadServices, startServices } from '../lifecycle';
+import { RootNavigator } from '../routing';
+import { RecoveryScreen } from './recovery-screen';
+import { ServiceProviders } from './service-providers';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 export function createApp(adapters: Adapters): ComponentType {
+  const services = createServices(adapters, loadBundledRegionIndex());
+  let loading: Promise<void> | null = null;
+
+  /** Mounts again after recovery; only a failed load is repeated. */
+  function AppContent() {
+    const [isLoaded, setIsLoaded] = useState(false);
+    const { showBoundary } = useErrorBoundary();
+
+    useEffect(() => {
+      loading ??= loadServices(services);
+      loading.then(
+        () => setIsLoaded(true),
+        (error: unknown) => {
+          loading = null;
+          showBoundary(error);
+        }
+      );
+    }, [showBoundary]);
+    useEffect(
+      () => (isLoaded ? startServices(services) : undefined),
+      [isLoaded]
+    );
+
+    return isLoaded ? <RootNavigator /> : null;
+  }
+
   return function App() {
     return (
-      <AdaptersContext value={adapters}>
-        <Text className="p-4 font-sans text-title font-bold text-accent-strong">
-          Tabiobi
-        </Text>
-      </AdaptersContext>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <StatusBar style="dark" />
+          <ServiceProviders services={services}>
+            <ErrorBoundary FallbackComponent={RecoveryScreen}>
+              <AppContent />
+            </ErrorBoundary>
+            <ToastHost />
+          </ServiceProviders>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
     );
   };
 }

@@ -1,2 +1,3 @@
 export { detectTrips } from './model/detect-trips';
 export type { DetectionCriteria, DetectionResult } from './model/types';
+export { createTripUpdater } from './api/trip-updater';

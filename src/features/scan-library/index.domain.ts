@@ -1,1 +1,2 @@
 export { locateAsset } from './model/locate-asset';
+export { canReadPhotos, createScanStore } from './model/scan-store';

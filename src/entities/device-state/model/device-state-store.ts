@@ -1,7 +1,7 @@
-import attempt from 'lodash/attempt';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import { parseJson } from '@/shared/lib/text';
 import type { KeyValueStorage } from '@/shared/ports';
 
 const STORAGE_KEY = 'device-state';
@@ -35,7 +35,7 @@ export function createDeviceStateStore(storage: KeyValueStorage) {
 
     async load() {
       const json = await storage.getItem(STORAGE_KEY);
-      const { data } = deviceStateSchema.safeParse(attempt(JSON.parse, json));
+      const { data } = deviceStateSchema.safeParse(parseJson(json ?? '{}'));
       if (data) set({ deviceState: data });
     },
 

@@ -1,8 +1,9 @@
-import { useStore } from 'zustand';
+import {
+  createRequiredContext,
+  createStoreContext,
+} from '@/shared/lib/context';
 
-import { createRequiredContext } from '@/shared/lib/context';
-
-import type { TripStore } from '../model/trip-store';
+import type { TripState } from '../model/trip-store';
 import type { Trip } from '../model/types';
 import type { TripRepository } from './trip-repository';
 
@@ -10,9 +11,9 @@ export const [TripRepositoryContext, useTripRepository] =
   createRequiredContext<TripRepository>('TripRepositoryContext');
 
 const [TripStoreContext, useTripStore] =
-  createRequiredContext<TripStore>('TripStoreContext');
+  createStoreContext<TripState>('TripStoreContext');
 export { TripStoreContext };
 
 export function useTrips(): readonly Trip[] {
-  return useStore(useTripStore(), (state) => state.trips);
+  return useTripStore((state) => state.trips);
 }

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Trip } from './types';
 
-interface TripState {
+export interface TripState {
   /** In order of first photo, flown-over trips included. */
   trips: readonly Trip[];
 }

@@ -1,2 +1,3 @@
 export * from './chunks';
 export * from './sliced-task';
+export * from './coalesce-runs';

@@ -1,0 +1,2 @@
+export * from './create-services';
+export * from './start-services';

@@ -1,0 +1,2 @@
+export * from './index.domain';
+export * from './model/device-state-context';

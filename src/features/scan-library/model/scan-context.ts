@@ -1,0 +1,6 @@
+import { createStoreContext } from '@/shared/lib/context';
+
+import type { ScanState } from './scan-store';
+
+export const [ScanStoreContext, useScanStore] =
+  createStoreContext<ScanState>('ScanStoreContext');

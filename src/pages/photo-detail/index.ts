@@ -1,0 +1,1 @@
+export { PhotoDetailPage } from './ui/photo-detail-page';

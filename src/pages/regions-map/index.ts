@@ -1,0 +1,1 @@
+export { RegionsMapPage } from './ui/regions-map-page';
