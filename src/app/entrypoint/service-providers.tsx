@@ -10,6 +10,8 @@ import { RegionIndexContext } from '@/entities/region';
 import { SkipPlaceStoreContext } from '@/entities/skip-place';
 import { TripRepositoryContext, TripStoreContext } from '@/entities/trip';
 import { ScanStoreContext } from '@/features/scan-library';
+import { SyncStatusStoreContext } from '@/features/sync-records';
+import { RecordTransferContext } from '@/features/transfer-records';
 import { AdaptersContext } from '@/shared/dependencies';
 import { LocaleProvider } from '@/shared/i18n';
 import { ThemeColorContext } from '@/shared/ui';
@@ -40,9 +42,11 @@ export function ServiceProviders({
     createProvider(NoteStoreContext, services.noteStore),
     createProvider(PhotoRepositoryContext, services.photoRepository),
     createProvider(PreferenceStoreContext, services.preferenceStore),
+    createProvider(RecordTransferContext, services.recordTransfer),
     createProvider(RegionIndexContext, services.regionIndex),
     createProvider(ScanStoreContext, services.scanStore),
     createProvider(SkipPlaceStoreContext, services.skipPlaceStore),
+    createProvider(SyncStatusStoreContext, services.syncEngine.statusStore),
     createProvider(ThemeColorContext, themeColor),
     createProvider(TripRepositoryContext, services.tripRepository),
     createProvider(TripStoreContext, services.tripStore),

@@ -12,6 +12,8 @@ import {
 } from '@/entities/trip/index.domain';
 import { createTripUpdater } from '@/features/detect-trips/index.domain';
 import { createScanStore } from '@/features/scan-library/index.domain';
+import { createSyncEngine } from '@/features/sync-records/index.domain';
+import { createRecordTransfer } from '@/features/transfer-records/index.domain';
 import { createRecordStore } from '@/shared/lib/record-store';
 import type { Adapters } from '@/shared/ports';
 
@@ -88,9 +90,15 @@ export function createServices(adapters: Adapters, regionIndex: RegionIndex) {
     preferenceStore,
     queryClient,
     recordStore,
+    recordTransfer: createRecordTransfer({
+      ...adapters,
+      recordStore,
+      skipPlaceStore,
+    }),
     regionIndex,
     scanStore,
     skipPlaceStore,
+    syncEngine: createSyncEngine({ ...adapters, recordStore }),
     tripRepository,
     tripStore,
     updateTrips,

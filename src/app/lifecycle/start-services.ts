@@ -29,6 +29,7 @@ export function startServices(services: Services): () => void {
     photoLibrary.subscribeToChanges(refreshLibrary),
     services.preferenceStore.subscribe(updateTrips),
     services.skipPlaceStore.subscribe(updateTrips),
+    services.syncEngine.start(),
   ];
 
   // The previous run may have ended between a write and its detection.
