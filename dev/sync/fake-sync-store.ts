@@ -48,7 +48,7 @@ export function createFakeSyncStore(
   const generationsByAccountId = new Map<string, number>();
 
   async function sendRequest<Result>(
-    operation: (zone: Zone) => Result | SyncError
+    operation: (zone: Zone, accountId: string) => Result | SyncError
   ): Promise<Result> {
     const { accountId, isOnline, retryAfterMs } = conditions;
     if (accountId === null) throw new SyncError('signedOut');
@@ -59,7 +59,7 @@ export function createFakeSyncStore(
         generationsByAccountId.get(accountId) ?? zone.generation;
       generationsByAccountId.set(accountId, zone.generation);
       return knownGeneration === zone.generation
-        ? operation(zone)
+        ? operation(zone, accountId)
         : new SyncError('zoneDeleted');
     });
     if (reply instanceof SyncError) throw reply;
@@ -74,7 +74,8 @@ export function createFakeSyncStore(
         : { state: 'available', accountId };
     },
     pushRecord: (record) =>
-      sendRequest((zone) => {
+      sendRequest((zone, accountId) => {
+        if (record.accountId !== accountId) return new SyncError('signedOut');
         if (!RECORD_NAME_PATTERN.test(record.recordId))
           return new SyncError('failed');
         if (conditions.isQuotaExceeded) return new SyncError('quotaExceeded');

@@ -20,7 +20,8 @@ export function readNoteText(
 export function createEditHistory() {
   const authorsByText = new Map<string, SimulatedPhone>();
   const overwrittenTexts = new Set<string | undefined>();
-  const restoredTexts = new Set<string>();
+  /** Overwritten texts that may be current all the same. */
+  const revivableTexts = new Set<string | undefined>();
   let editCount = 0;
 
   async function editNote(
@@ -40,10 +41,17 @@ export function createEditHistory() {
     const note = replacedNotes.at(0);
     if (!note?.target) return;
     const visibleText = readNoteText(phone, note.target);
-    await restoreReplacedNote(note.id);
+    await restoreReplacedNote(note.id).catch((error: unknown) => {
+      // A restore can take two writes, and a crash between them leaves the first in effect.
+      if (phone.faults.hasCrashed) {
+        overwrittenTexts.add(visibleText);
+        revivableTexts.add(visibleText).add(note.text);
+      }
+      throw error;
+    });
     overwrittenTexts.add(visibleText);
     overwrittenTexts.delete(note.text);
-    restoredTexts.add(note.text);
+    revivableTexts.add(note.text);
   }
 
   function assertNoLoss(finalTexts: readonly (string | undefined)[]): void {
@@ -51,7 +59,7 @@ export function createEditHistory() {
       const isFinal = finalTexts.includes(text);
       if (overwrittenTexts.has(text)) {
         assert(
-          !isFinal || restoredTexts.has(text),
+          !isFinal || revivableTexts.has(text),
           `text=${text} outlived the edit that was made on it`
         );
       } else {

@@ -8,6 +8,8 @@ export interface RemoteRecord {
 }
 
 export interface OutgoingRecord {
+  /** The account that may receive the record. Under any other, the push fails as 'signedOut'. */
+  accountId: string;
   recordId: string;
   payload: string;
   /** The server version that this write replaces; null when none is known. */

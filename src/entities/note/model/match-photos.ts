@@ -11,15 +11,21 @@ interface Candidates {
 }
 
 function matchByCapture(
-  { burstIndex, burstSize }: PhotoKey,
+  { cloudId, burstIndex, burstSize }: PhotoKey,
   burst: NotePhoto[],
-  matchedAssetIds: ReadonlySet<string>
+  keysByAssetId: ReadonlyMap<string, PhotoKey>
 ): NotePhoto | undefined {
   // The missing member of an incomplete burst may be the note's photo.
   if (burst.length < burstSize) return undefined;
-  if (burst.length === 1) return burst[0];
+  // Two notes share a single photo unless both have a cloud ID, which then differs.
+  if (
+    burst.length === 1 &&
+    !(cloudId && keysByAssetId.get(burst[0].assetId)?.cloudId)
+  ) {
+    return burst[0];
+  }
   return [...burst.slice(burstIndex), ...burst].find(
-    ({ assetId }) => !matchedAssetIds.has(assetId)
+    ({ assetId }) => !keysByAssetId.has(assetId)
   );
 }
 
@@ -44,10 +50,14 @@ function* assignPhotos(
 ): SlicedTask<Map<string, NotePhoto | null>> {
   const { assetIdsByCloudId, photosById, getBurst } = candidates;
   const matches = new Map<string, NotePhoto | null>();
-  const matchedAssetIds = new Set<string>();
-  function addMatch(recordKey: string, photo: NotePhoto | undefined) {
+  const keysByAssetId = new Map<string, PhotoKey>();
+  function addMatch(
+    recordKey: string,
+    photoKey: PhotoKey,
+    photo: NotePhoto | undefined
+  ) {
     matches.set(recordKey, photo ?? null);
-    if (photo) matchedAssetIds.add(photo.assetId);
+    if (photo) keysByAssetId.set(photo.assetId, photoKey);
   }
 
   for (const [recordKey, photoKey] of photoKeys) {
@@ -58,14 +68,15 @@ function* assignPhotos(
       : getBurst(photoKey).find(({ assetId }) =>
           photoKey.assetIds.includes(assetId)
         );
-    if (cloudAssetId || photo) addMatch(recordKey, photo);
+    if (cloudAssetId || photo) addMatch(recordKey, photoKey, photo);
     yield;
   }
   for (const [recordKey, photoKey] of photoKeys) {
     if (matches.has(recordKey)) continue;
     addMatch(
       recordKey,
-      matchByCapture(photoKey, getBurst(photoKey), matchedAssetIds) ??
+      photoKey,
+      matchByCapture(photoKey, getBurst(photoKey), keysByAssetId) ??
         matchAdjustedPhoto(photoKey, candidates)
     );
     yield;

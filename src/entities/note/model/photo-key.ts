@@ -82,7 +82,7 @@ export function mergePhotoKeys(
   localKey: PhotoKey
 ): PhotoKey {
   return {
-    ...(storedKey.burstSize > 1 ? storedKey : localKey),
+    ...storedKey,
     cloudId: storedKey.cloudId ?? localKey.cloudId,
     assetIds: union(storedKey.assetIds, localKey.assetIds).slice(
       -MAX_ASSET_ID_COUNT

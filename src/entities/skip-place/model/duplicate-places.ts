@@ -40,12 +40,13 @@ export function isSamePlace(
   suggestion: StoredPlace,
   other: StoredPlace
 ): boolean {
-  const { fields } = suggestion;
+  const { fields, origin } = suggestion;
+  if (!fields || origin.deviceId === other.origin.deviceId) return false;
   return (
-    fields !== null &&
-    suggestion.origin.deviceId !== other.origin.deviceId &&
-    (isSameArea(fields, other.origin.area) ||
-      (other.fields !== null && isSameArea(fields, other.fields)))
+    origin.suggestionKey === other.origin.suggestionKey ||
+    [other.origin.area, other.fields].some(
+      (area) => area && isSameArea(fields, area)
+    )
   );
 }
 
@@ -54,7 +55,8 @@ function hasPrecedence(
   { origin }: StoredPlace
 ): boolean {
   const otherOrigin = other.value.origin;
-  const isEditedSuggestion = otherOrigin.isSuggested && !other.isSuggested;
+  const isEditedSuggestion =
+    otherOrigin.suggestionKey !== null && !other.isSuggested;
   if (isEditedSuggestion) return true;
   return otherOrigin.createdAtMs === origin.createdAtMs
     ? otherOrigin.deviceId > origin.deviceId

@@ -65,7 +65,8 @@ export const storedPlaceSchema = z.object({
   origin: z.object({
     deviceId: z.string(),
     createdAtMs: z.number(),
-    isSuggested: z.boolean(),
+    /** Null for a place that the user added. */
+    suggestionKey: z.string().nullable(),
     area: areaSchema,
   }),
 });

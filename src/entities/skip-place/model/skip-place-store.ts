@@ -55,7 +55,7 @@ export function createSkipPlaceStore(recordStore: RecordStore): SkipPlaceStore {
   function createStoredPlace(
     id: string,
     fields: SkipPlaceFields,
-    isSuggested: boolean
+    suggestionKey: string | null
   ): StoredPlace {
     const origin = records.get(id)?.value.origin ?? {
       deviceId: recordStore.getDeviceId(),
@@ -64,7 +64,7 @@ export function createSkipPlaceStore(recordStore: RecordStore): SkipPlaceStore {
         (timeMs, { value }) => Math.max(timeMs, value.origin.createdAtMs + 1),
         recordStore.clock.getNowMs()
       ),
-      isSuggested,
+      suggestionKey,
       area: createOriginArea(fields),
     };
     return { fields, origin };
@@ -72,7 +72,7 @@ export function createSkipPlaceStore(recordStore: RecordStore): SkipPlaceStore {
 
   function updateSkipPlace(id: string, fields: SkipPlaceFields) {
     return runTransaction(({ setValue }) =>
-      setValue(id, createStoredPlace(id, fields, false))
+      setValue(id, createStoredPlace(id, fields, null))
     );
   }
 
@@ -81,12 +81,14 @@ export function createSkipPlaceStore(recordStore: RecordStore): SkipPlaceStore {
     suggestionKey: string
   ) {
     return runTransaction(({ setValue }) => {
-      const id = `suggested:${encodeURIComponent(suggestionKey)}`;
-      const place = createStoredPlace(id, fields, true);
-      const record = records.get(id);
-      const wasDeletedLocally =
-        record?.value.fields === null &&
-        record.deviceId === recordStore.getDeviceId();
+      // The ID is random because `suggestionKey` reveals a location and iCloud does not encrypt IDs.
+      const [id, ownRecord] = [...records].find(
+        ([, { deviceId, value }]) =>
+          deviceId === recordStore.getDeviceId() &&
+          value.origin.suggestionKey === suggestionKey
+      ) ?? [recordStore.createUuid()];
+      const place = createStoredPlace(id, fields, suggestionKey);
+      const wasDeletedLocally = ownRecord?.value.fields === null;
       if (wasDeletedLocally) setValue(id, place);
       else if (
         ![...records.values()].some(({ value }) => isSamePlace(place, value))

@@ -25,7 +25,7 @@ function hasErrorCode(error: unknown, ...codes: SyncErrorCode[]): boolean {
   return error instanceof SyncError && codes.includes(error.code);
 }
 
-/** The user can switch accounts between any two requests. */
+/** The user can switch accounts during a request, and another account's records must not be merged. */
 async function assertAccount(
   syncStore: SyncStore,
   { accountId }: SyncSession
@@ -70,11 +70,13 @@ async function pushBatch(
   session: SyncSession,
   recordIds: string[]
 ) {
-  await assertAccount(syncStore, session);
-  const { sessionId } = session;
+  const { sessionId, accountId } = session;
   const results = await Promise.allSettled(
     recordIds.map((recordId) =>
-      pushRecord(syncStore, recordStore.getOutgoingRecord(sessionId, recordId))
+      pushRecord(syncStore, {
+        ...recordStore.getOutgoingRecord(sessionId, recordId),
+        accountId,
+      })
     )
   );
   return {

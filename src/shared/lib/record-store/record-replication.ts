@@ -27,7 +27,10 @@ export function createRecordReplication(table: RecordTable) {
       return recordIds;
     },
 
-    getOutgoingRecord(sessionId: string, recordId: string): OutgoingRecord {
+    getOutgoingRecord(
+      sessionId: string,
+      recordId: string
+    ): Omit<OutgoingRecord, 'accountId'> {
       const entry = table.entries.get(recordId);
       if (!entry) throw new RangeError(`Unknown recordId=${recordId}`);
       const { version, server } = entry;
