@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { NoteTarget } from '@/entities/note/index.domain';
 import type { SkipPlaceFields } from '@/entities/skip-place/index.domain';

@@ -17,12 +17,10 @@ function matchByCapture(
 ): NotePhoto | undefined {
   // The missing member of an incomplete burst may be the note's photo.
   if (burst.length < burstSize) return undefined;
-  // Two notes share a single photo unless both have a cloud ID, which then differs.
-  if (
-    burst.length === 1 &&
-    !(cloudId && keysByAssetId.get(burst[0].assetId)?.cloudId)
-  ) {
-    return burst[0];
+  if (burst.length === 1) {
+    const matchedCloudId = keysByAssetId.get(burst[0].assetId)?.cloudId;
+    if (!cloudId || !matchedCloudId || cloudId === matchedCloudId)
+      return burst[0];
   }
   return [...burst.slice(burstIndex), ...burst].find(
     ({ assetId }) => !keysByAssetId.has(assetId)
