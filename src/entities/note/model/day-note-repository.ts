@@ -17,7 +17,7 @@ import type { Note } from './types';
 
 export function createDayNoteRepository(
   recordStore: RecordStore,
-  onChange: () => void
+  onChange: (notes: { dayNotes: ReadonlyMap<LocalDate, Note> }) => void
 ) {
   const collection = recordStore.openCollection({
     name: NOTE_COLLECTIONS.day,
@@ -25,7 +25,7 @@ export function createDayNoteRepository(
       localDateSchema.safeParse(key).success ? dayNoteSchema : undefined,
     isRestorable: hasDifferentText,
   });
-  collection.subscribeToChanges(onChange);
+  collection.subscribeToChanges(() => onChange(readNotes()));
 
   function readNotes() {
     const dayNotes = new Map<LocalDate, Note>();
@@ -63,5 +63,5 @@ export function createDayNoteRepository(
     );
   }
 
-  return { readNotes, saveNote, listConflicts };
+  return { saveNote, listConflicts };
 }

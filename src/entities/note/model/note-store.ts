@@ -47,13 +47,11 @@ export function createNoteStore({
   recordStore,
   photoLibrary,
 }: NoteStoreDependencies): NoteStore {
-  const dayRepository = createDayNoteRepository(recordStore, () =>
-    publishNotes(dayRepository.readNotes())
-  );
+  const dayRepository = createDayNoteRepository(recordStore, publishNotes);
   const photoRepository = createPhotoNoteRepository(
     recordStore,
     photoLibrary,
-    () => publishNotes(photoRepository.readNotes())
+    publishNotes
   );
 
   function listConflicts() {

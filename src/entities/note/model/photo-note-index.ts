@@ -29,20 +29,13 @@ export function createPhotoNoteIndex(
   const runExclusively = pLimit(1);
 
   /** Two phones without a shared cloud ID can each create a record for one photo. The latest is first. */
-  function groupRecordsByAssetId(): Map<string, KeyedRecord[]> {
-    const groups = new Map<string, KeyedRecord[]>();
-    records.forEach((record, key) => {
-      const photo = photosByKey.get(key);
-      if (!photo) return;
-      const group = groups.get(photo.assetId);
-      groups.set(
-        photo.assetId,
-        group
-          ? [...group, { key, record }].sort(compareLatestFirst)
-          : [{ key, record }]
-      );
+  function listRecords(assetId: string): KeyedRecord[] {
+    const keyedRecords: KeyedRecord[] = [];
+    photosByKey.forEach((photo, key) => {
+      const record = photo?.assetId === assetId && records.get(key);
+      if (record) keyedRecords.push({ key, record });
     });
-    return groups;
+    return keyedRecords.sort(compareLatestFirst);
   }
 
   function hasUnindexedRecord(): boolean {
@@ -70,7 +63,7 @@ export function createPhotoNoteIndex(
 
   return {
     photosByKey,
-    groupRecordsByAssetId,
+    listRecords,
     hasUnindexedRecord,
     rebuildIndex,
   };

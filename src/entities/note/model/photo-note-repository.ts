@@ -27,12 +27,17 @@ import {
 import { createPhotoNoteIndex } from './photo-note-index';
 import type { Note, NotePhoto, PhotoLookup } from './types';
 
+interface PhotoNotes {
+  photoNotes: ReadonlyMap<string, Note>;
+  unmatchedPhotoNotes: readonly Note[];
+}
+
 type Transaction = CollectionTransaction<PhotoNoteValue>;
 
 export function createPhotoNoteRepository(
   recordStore: RecordStore,
   photoLibrary: CloudIdSource,
-  onChange: () => void
+  onChange: (notes: PhotoNotes) => void
 ) {
   const collection = recordStore.openCollection<PhotoNoteValue>({
     name: NOTE_COLLECTIONS.photo,
@@ -40,18 +45,16 @@ export function createPhotoNoteRepository(
     isRestorable: hasDifferentText,
   });
   const { records, runTransaction } = collection;
-  const {
-    photosByKey,
-    groupRecordsByAssetId,
-    hasUnindexedRecord,
-    rebuildIndex,
-  } = createPhotoNoteIndex(collection, photoLibrary);
+  const { photosByKey, listRecords, hasUnindexedRecord, rebuildIndex } =
+    createPhotoNoteIndex(collection, photoLibrary);
   // Keeps saves in call order although each first awaits the photo library.
   const runInOrder = pLimit(1);
+  /** The photos that have more than one record, as of the last `readNotes`. */
+  const sharedAssetIds = new Set<string>();
   let lastPhotoLookup: PhotoLookup | null = null;
 
   collection.subscribeToChanges(() => {
-    onChange();
+    onChange(readNotes());
     // After a failed lookup, new records stay unmatched until the next change or scan.
     if (lastPhotoLookup)
       resolveNotes(lastPhotoLookup, hasUnindexedRecord).catch(noop);
@@ -62,14 +65,14 @@ export function createPhotoNoteRepository(
     isRequired?: () => boolean
   ) {
     lastPhotoLookup = photoLookup;
-    if (await rebuildIndex(photoLookup, isRequired)) onChange();
+    if (await rebuildIndex(photoLookup, isRequired)) onChange(readNotes());
     await runTransaction(deleteSupersededRecords);
   }
 
   /** Only the author deletes a superseded record, so two phones never delete each other's. */
   function deleteSupersededRecords({ setValue }: Transaction) {
-    groupRecordsByAssetId().forEach((group) =>
-      group.forEach(({ key, record }, index) => {
+    sharedAssetIds.forEach((assetId) =>
+      listRecords(assetId).forEach(({ key, record }, index) => {
         if (index > 0 && record.deviceId === recordStore.getDeviceId()) {
           setValue(key, null, { isConcurrent: true });
         }
@@ -77,10 +80,10 @@ export function createPhotoNoteRepository(
     );
   }
 
-  function readNotes() {
+  function readNotes(): PhotoNotes {
     const photoNotes = new Map<string, Note>();
     const unmatchedPhotoNotes: Note[] = [];
-    const groups = groupRecordsByAssetId();
+    sharedAssetIds.clear();
     records.forEach((record, key) => {
       const photo = photosByKey.get(key);
       const note = getNote(
@@ -89,8 +92,13 @@ export function createPhotoNoteRepository(
         (photo ?? record.value.photo).localDate
       );
       if (!photo) unmatchedPhotoNotes.push(note);
-      else if (groups.get(photo.assetId)?.[0].key === key)
+      else if (!photoNotes.has(photo.assetId))
         photoNotes.set(photo.assetId, note);
+      else {
+        sharedAssetIds.add(photo.assetId);
+        if (listRecords(photo.assetId)[0].key === key)
+          photoNotes.set(photo.assetId, note);
+      }
     });
     return { photoNotes, unmatchedPhotoNotes };
   }
@@ -109,13 +117,11 @@ export function createPhotoNoteRepository(
 
   function deleteNote({ assetId }: NotePhoto, edit: NoteEdit) {
     return runTransaction(({ setValue }) =>
-      groupRecordsByAssetId()
-        .get(assetId)
-        ?.forEach(({ key, record }, index) =>
-          setValue(key, null, {
-            isConcurrent: index > 0 || edit.isConcurrentWith(record),
-          })
-        )
+      listRecords(assetId).forEach(({ key, record }, index) =>
+        setValue(key, null, {
+          isConcurrent: index > 0 || edit.isConcurrentWith(record),
+        })
+      )
     );
   }
 
@@ -124,7 +130,7 @@ export function createPhotoNoteRepository(
     if (text === null) return deleteNote(photo, edit);
     const photoKey = await createPhotoKey(photo, photoLibrary, lastPhotoLookup);
     return runTransaction(({ setValue }) => {
-      const displayed = groupRecordsByAssetId().get(photo.assetId)?.[0];
+      const displayed = listRecords(photo.assetId).at(0);
       const key = displayed?.key ?? deriveRecordKey(photoKey);
       setValue(key, mergeValue(key, { text, photo: photoKey }), {
         isConcurrent: displayed
@@ -147,8 +153,7 @@ export function createPhotoNoteRepository(
           restoreText: () =>
             runInOrder(() =>
               runTransaction((transaction) => {
-                const displayed =
-                  photo && groupRecordsByAssetId().get(photo.assetId)?.[0];
+                const displayed = photo && listRecords(photo.assetId).at(0);
                 const targetKey = displayed?.key ?? key;
                 transaction.setValue(
                   targetKey,
@@ -164,7 +169,6 @@ export function createPhotoNoteRepository(
   }
 
   return {
-    readNotes,
     listConflicts,
     saveNote: (photo: NotePhoto, edit: NoteEdit) =>
       runInOrder(saveNote, photo, edit),

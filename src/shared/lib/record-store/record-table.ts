@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import type { ZodType } from 'zod';
 
 import type { KeyValueStorage } from '../../ports';
+import { createTimeSlicer } from '../task';
 import {
   createEntryStorage,
   type EntryMap,
@@ -67,7 +68,11 @@ export function createRecordTable(
     hasLoadStarted = true;
     return runExclusively(async () => {
       await loadEntries(validateVersion);
-      listeners.forEach((listener) => listener(entries));
+      const yieldIfDue = createTimeSlicer();
+      for (const listener of listeners) {
+        listener(entries);
+        await yieldIfDue();
+      }
     });
   }
 
