@@ -47,6 +47,7 @@ export function createFakeCloudKit(cloud: FakeCloud) {
   }
 
   function applyWrite(zone: Zone, write: RecordWrite) {
+    if (write.accountId !== conditions.accountId) return { error: { code: 9 } };
     const error = getZoneError(zone);
     if (error) return { error };
     if (conditions.isQuotaExceeded) return { error: { code: 25 } };

@@ -21,6 +21,7 @@ function createAdapter() {
 }
 
 const createRecord = (recordId, payload = '京都 🍜', baseChangeTag = null) => ({
+  accountId: DEFAULT_ACCOUNT_ID,
   recordId,
   payload,
   baseChangeTag,
@@ -108,6 +109,13 @@ describe.each([
       code,
       conditions.retryAfterMs
     );
+  });
+
+  test('a push for one account writes nothing to another', async () => {
+    const { store, cloud, setConditions } = createFixture();
+    setConditions({ accountId: 'other' });
+    await expectSyncError(store.pushRecord(createRecord('note')), 'signedOut');
+    expect(await cloud.listRecords('other')).toEqual([]);
   });
 
   test('pushes fail only while the quota is exceeded', async () => {
