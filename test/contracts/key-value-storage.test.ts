@@ -26,6 +26,18 @@ describe.each([
     expect(await storage.getItem('key')).toBeNull();
   });
 
+  test('applies concurrent calls in call order', async () => {
+    const storage = createStorage();
+    const [, valueBeforeRemoval] = await Promise.all([
+      storage.setItem('key', 'first'),
+      storage.getItem('key'),
+      storage.removeItem('key'),
+      storage.setItem('key', 'second'),
+    ]);
+    expect(valueBeforeRemoval).toBe('first');
+    expect(await storage.getItem('key')).toBe('second');
+  });
+
   test.each([0, 1201])(
     'lists exactly the %i entries that have the prefix',
     async (entryCount) => {
@@ -45,4 +57,22 @@ describe.each([
       );
     }
   );
+});
+
+test('concurrent AsyncStorage writes share one call, and all reject when it fails', async () => {
+  const storage = createKeyValueStorage(asyncStorageMock);
+  asyncStorageMock.multiSet
+    .mockClear()
+    .mockRejectedValueOnce(new Error('disk is full'));
+  const results = await Promise.allSettled([
+    storage.setItem('a', '1'),
+    storage.setItem('b', '2'),
+  ]);
+  expect(results).toMatchObject([
+    { status: 'rejected' },
+    { status: 'rejected' },
+  ]);
+  expect(asyncStorageMock.multiSet).toHaveBeenCalledTimes(1);
+  await storage.setItem('c', '3');
+  expect(await storage.listEntries('')).toEqual([['c', '3']]);
 });
