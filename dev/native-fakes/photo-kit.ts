@@ -26,6 +26,12 @@ const DELETED_PHOTO: PhotoVersion = { localId: '(null)/L0/001', mediaType: 0 };
 const addScheme = (localId: string) => `ph://${localId}`;
 const removeScheme = (assetId: string) => assetId.replace('ph://', '');
 
+function parseCloudId(cloudId: string): string {
+  const fields = cloudId.split(':');
+  if (fields.length < 3) throw new Error(`Malformed cloudId=${cloudId}`);
+  return fields[0];
+}
+
 function toPhoto(asset: LibraryAsset): PhotoMetadata {
   const { assetId, mediaSubtype, takenAtMs, lat, lon, altitude, ...fields } =
     asset;
@@ -43,6 +49,9 @@ function toPhoto(asset: LibraryAsset): PhotoMetadata {
 
 /** The PhotoKit module over `system`, whose asset IDs start with `ph://`. */
 export function createFakePhotoKit(system: FakePhotoLibrary): PhotoKitModule {
+  const isReadable = (localId: string) =>
+    system.getReadableAsset(addScheme(localId)) !== undefined;
+
   async function listPhotos(list: PhotoList, offset: number, limit: number) {
     const assets = (list as string[])
       .slice(offset, offset + limit)
@@ -79,21 +88,18 @@ export function createFakePhotoKit(system: FakePhotoLibrary): PhotoKitModule {
     hidePhoto: (localId) =>
       rejectCancellation(system.hideAsset(addScheme(localId)), 'ios'),
     async getCloudIds(localIds) {
-      const cloudIds = await system.getCloudIds(localIds.map(addScheme));
+      const readableIds = localIds.filter(isReadable);
       return Object.fromEntries(
-        [...cloudIds].map(([assetId, cloudId]) => [
-          removeScheme(assetId),
-          cloudId,
-        ])
+        readableIds.map((localId) => [localId, `${localId}:001:fingerprint`])
       );
     },
     async resolveCloudIds(cloudIds) {
-      const assetIds = await system.resolveCloudIds(cloudIds);
+      const entries = cloudIds.map((cloudId) => [
+        cloudId,
+        parseCloudId(cloudId),
+      ]);
       return Object.fromEntries(
-        [...assetIds].map(([cloudId, assetId]) => [
-          cloudId,
-          removeScheme(assetId),
-        ])
+        entries.filter(([, localId]) => isReadable(localId))
       );
     },
   };

@@ -13,6 +13,9 @@ import type { AssetReader } from './types';
 const MEDIA_TYPES = { image: 1, video: 2 };
 const SUBTYPE_BITS = { screenshot: 1 << 2, screenRecording: 1 << 19 };
 
+/** Imported notes can hold any string, and `PHCloudIdentifier(stringValue:)` has no way to fail safely. */
+const CLOUD_ID_PATTERN = /^[^:]+:\d+:/;
+
 /** Drops audio, and the entries without a media type that assets deleted during a listing leave behind. */
 function parsePhotos<Photo extends PhotoVersion>(json: string): Photo[] {
   return (JSON.parse(json) as Photo[]).filter(
@@ -94,7 +97,9 @@ export function createPhotoKitReader(
       );
     },
     async resolveCloudIds(cloudIds) {
-      const localIds = await photoKit.resolveCloudIds(cloudIds);
+      const localIds = await photoKit.resolveCloudIds(
+        cloudIds.filter((cloudId) => CLOUD_ID_PATTERN.test(cloudId))
+      );
       return new Map(
         Object.entries(localIds).map(([cloudId, localId]) => [
           cloudId,
