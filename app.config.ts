@@ -112,6 +112,8 @@ const config: ExpoConfig = {
     ),
   },
   plugins: [
+    // An app built with Xcode 27 does not launch on iOS 27 without the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-media-library',
       {
