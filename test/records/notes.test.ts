@@ -124,6 +124,27 @@ describe('edits on two phones', () => {
     expect([phoneA, phoneB].flatMap(listReplacedTexts)).toEqual([]);
   });
 
+  test('tells sequential from concurrent edits on a phone restored from the other one', async () => {
+    const { phoneA, phoneB, waitForSync } = await launchPhones();
+    await getNotes(phoneA).saveNote(DAY, 'first');
+    await waitForSync();
+    phoneA.storedEntries.forEach((value, key) =>
+      phoneB.storedEntries.set(key, value)
+    );
+    await phoneB.restartApp();
+    for (const text of ['sec', 'second'])
+      await getNotes(phoneB).saveNote(DAY, text);
+    await waitForSync();
+    await getNotes(phoneA).saveNote(DAY, 'concurrent');
+    for (const text of ['thi', 'third'])
+      await getNotes(phoneB).saveNote(DAY, text);
+    await waitForSync();
+    expect([phoneA, phoneB].map(listReplacedTexts)).toEqual([
+      ['concurrent'],
+      [],
+    ]);
+  });
+
   test('offers text that arrived while the other phone was typing', async () => {
     const { phoneA, phoneB, waitForSync } = await launchPhones();
     await getNotes(phoneA).saveNote(DAY, 'unseen');

@@ -84,7 +84,7 @@ export function createNoteStore({
         record !== undefined &&
         baseText !== undefined &&
         record.value.text !== baseText &&
-        record.deviceId !== recordStore.getDeviceId(),
+        record.launchId !== recordStore.launchId,
     };
     if (edit.text !== null && !isWithinLengthLimit(text)) {
       throw new RangeError(

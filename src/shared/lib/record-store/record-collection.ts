@@ -75,6 +75,7 @@ export function createRecordCollection<Value>(
             ...options,
             value,
             deviceId: policy.deviceId,
+            launchId: table.launchId,
             nowMs: clock.getNowMs(),
           })
         );

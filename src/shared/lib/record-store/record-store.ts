@@ -26,6 +26,7 @@ export function createRecordStore({
     clock,
     createUuid,
     getDeviceId: table.getDeviceId,
+    launchId: table.launchId,
     load: table.load,
     openCollection: <Value>(definition: CollectionDefinition<Value>) =>
       createRecordCollection(table, clock, definition),

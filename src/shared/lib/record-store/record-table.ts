@@ -103,6 +103,7 @@ export function createRecordTable(
 
   return {
     entries,
+    launchId: createUuid(),
     getDeviceId,
     getMergePolicy,
     load,

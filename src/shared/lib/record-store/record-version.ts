@@ -3,12 +3,17 @@ import { z } from 'zod';
 /** Version of the stored entry and of the synced payload. */
 export const FORMAT_VERSION = 1;
 
+/** Bounds the version vector. A dropped ancestor counts as concurrent, so its text is still kept. */
+const MAX_ANCESTOR_COUNT = 32;
+
 export const recordVersionSchema = z.object({
   /** The author's clock, adjusted so that the version supersedes its parent. */
   updatedAtMs: z.int(),
-  /** The author. */
+  /** The author. A phone restored from another's backup shares its deviceId. */
   deviceId: z.string().min(1).max(64),
-  /** Version vector: `updatedAtMs` of the latest ancestor by each device. */
+  /** The author's process. Unlike `deviceId`, it is never shared. */
+  launchId: z.string().min(1).max(64),
+  /** Version vector: `updatedAtMs` of the latest ancestor by each `launchId`. */
   ancestors: z.record(z.string(), z.number()),
   /** True for a value that the app proposed and the user only accepted. */
   isSuggested: z.boolean(),
@@ -32,12 +37,28 @@ export interface EditOptions {
 export interface Edit extends EditOptions {
   value: unknown;
   deviceId: string;
+  launchId: string;
   nowMs: number;
+}
+
+function extendAncestors({ ancestors, launchId, updatedAtMs }: RecordVersion) {
+  return Object.fromEntries(
+    [...Object.entries(ancestors), [launchId, updatedAtMs] as const].slice(
+      -MAX_ANCESTOR_COUNT
+    )
+  );
 }
 
 export function createVersion(
   parent: RecordVersion | undefined,
-  { value, deviceId, nowMs, isSuggested = false, isConcurrent = false }: Edit
+  {
+    value,
+    deviceId,
+    launchId,
+    nowMs,
+    isSuggested = false,
+    isConcurrent = false,
+  }: Edit
 ): RecordVersion {
   let updatedAtMs = Math.floor(nowMs);
   if (parent) {
@@ -45,11 +66,8 @@ export function createVersion(
       ? parent.updatedAtMs - 1
       : Math.max(updatedAtMs, parent.updatedAtMs + 1);
   }
-  const ancestors =
-    parent && !isConcurrent
-      ? { ...parent.ancestors, [parent.deviceId]: parent.updatedAtMs }
-      : {};
-  return { updatedAtMs, deviceId, ancestors, isSuggested, value };
+  const ancestors = parent && !isConcurrent ? extendAncestors(parent) : {};
+  return { updatedAtMs, deviceId, launchId, ancestors, isSuggested, value };
 }
 
 function compareStrings(left: string, right: string): number {
@@ -68,17 +86,17 @@ export function compareVersions(
     Number(right.isSuggested) - Number(left.isSuggested) ||
     (left.updatedAtMs - right.updatedAtMs) * (left.isSuggested ? -1 : 1) ||
     compareStrings(left.deviceId, right.deviceId) ||
-    // A phone restored from another's backup shares its deviceId.
+    compareStrings(left.launchId, right.launchId) ||
+    // An edited export file can hold another value under the same time and author.
     compareStrings(JSON.stringify(left.value), JSON.stringify(right.value))
   );
 }
 
-/** `ancestor` must be its author's latest version of the record. */
 export function isDescendant(
   version: RecordVersion,
   ancestor: RecordVersion
 ): boolean {
-  return version.ancestors[ancestor.deviceId] === ancestor.updatedAtMs;
+  return version.ancestors[ancestor.launchId] >= ancestor.updatedAtMs;
 }
 
 export function serializePayload(version: RecordVersion): string {
