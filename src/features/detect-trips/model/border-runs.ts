@@ -1,4 +1,4 @@
-import { getDistanceKm } from '@/shared/lib/geo';
+import { isWithinKm } from '@/shared/lib/geo';
 import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
 
 import { MAX_GAP_MS } from './grouping';
@@ -25,10 +25,9 @@ function* isAlongBorder(
   let isNear = true;
   yield* forEachChunk(photos.length, (start, end) => {
     for (let index = start; isNear && index < end; index++) {
-      const { lat, lon } = photos[index];
       isNear =
-        getDistanceKm(lat, lon, exit.lat, exit.lon) <= BORDER_RUN_RADIUS_KM ||
-        getDistanceKm(lat, lon, entry.lat, entry.lon) <= BORDER_RUN_RADIUS_KM;
+        isWithinKm(photos[index], exit, BORDER_RUN_RADIUS_KM) ||
+        isWithinKm(photos[index], entry, BORDER_RUN_RADIUS_KM);
     }
   });
   return isNear;

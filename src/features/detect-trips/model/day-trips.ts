@@ -2,7 +2,7 @@ import type { LocatedPhoto } from '@/entities/photo/index.domain';
 import type { RegionIndex } from '@/entities/region/index.domain';
 import { isPlaceValidOn } from '@/entities/skip-place/index.domain';
 import type { LocalDate } from '@/shared/lib/date';
-import { createCircleIndex, getDistanceKm } from '@/shared/lib/geo';
+import { createCircleIndex, isWithinKm } from '@/shared/lib/geo';
 import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
 
 import type { DetectionCriteria, PhotoGroup } from './types';
@@ -62,9 +62,7 @@ export function* createDayTripCheck(
     let marginKm: number | null = -1;
     for (let index = 0; index < photos.length; index++) {
       if (index % PHOTOS_PER_STEP === 0) yield;
-      const { lat, lon } = photos[index];
-      if (getDistanceKm(lat, lon, measured.lat, measured.lon) <= marginKm)
-        continue;
+      if (isWithinKm(photos[index], measured, marginKm)) continue;
       measured = photos[index];
       marginKm = yield* findRegionMarginKm(measured);
       if (marginKm === null) return false;

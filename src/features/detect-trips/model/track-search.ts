@@ -2,7 +2,7 @@ import sortedIndexBy from 'lodash/sortedIndexBy';
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
 
 import type { LocatedPhoto } from '@/entities/photo/index.domain';
-import { getDistanceKm } from '@/shared/lib/geo';
+import { getSeparationKm } from '@/shared/lib/geo';
 
 /** Covers rounding in the triangle inequality. */
 const RADIUS_MARGIN_KM = 0.001;
@@ -33,10 +33,6 @@ interface Block {
   center: LocatedPhoto;
   radiusKm: number;
   maxAltitudeM: number;
-}
-
-function getSeparationKm(first: LocatedPhoto, second: LocatedPhoto): number {
-  return getDistanceKm(first.lat, first.lon, second.lat, second.lon);
 }
 
 function getTakenAtMs(photo: Pick<LocatedPhoto, 'takenAtMs'>): number {

@@ -2,7 +2,7 @@ import meanBy from 'lodash/meanBy';
 import sumBy from 'lodash/sumBy';
 
 import { isWeekend } from '@/shared/lib/date';
-import { type Coordinates, getDistanceKm } from '@/shared/lib/geo';
+import { getSeparationKm } from '@/shared/lib/geo';
 import type { SlicedTask } from '@/shared/lib/task';
 
 import {
@@ -18,7 +18,6 @@ import type { Anchor, Cluster } from './types';
 
 const MIN_ANCHOR_SEPARATION_KM = 4;
 const MAX_COMMUTE_KM = 100;
-const MIN_WEEK_SHARE = 0.1;
 const MIN_REMOTE_WEEK_SHARE = 0.6;
 const MIN_REMOTE_SPAN_DAYS = 180;
 
@@ -38,11 +37,11 @@ function getWorkScore(days: number[]): number {
 
 function getVolumeScore(
   days: number[],
-  { highVolumeDays }: PhotoHabits
+  { ordinaryPhotoCount, totalsByDay }: PhotoHabits
 ): number {
-  if (highVolumeDays === null) return 0;
+  if (ordinaryPhotoCount === null) return 0;
   const highVolumeShare = meanBy(days, (day) =>
-    Number(highVolumeDays.has(day))
+    Number((totalsByDay.get(day)?.photoCount ?? 0) > ordinaryPhotoCount)
   );
   if (highVolumeShare < 1 / 3) return LOW_VOLUME_SCORE;
   return highVolumeShare > 2 / 3 ? HIGH_VOLUME_SCORE : 0;
@@ -56,13 +55,14 @@ function countStays(days: number[]): number {
 /** Frequent, weekday-only and low-volume visits distinguish routine from a favorite day trip. */
 function isRoutinePeriod(
   days: number[],
-  distanceKm: number,
+  isRemote: boolean,
+  minWeekShare: number,
   habits: PhotoHabits
 ): boolean {
   if (Math.min(countWeeks(days), countStays(days)) < MIN_WEEK_COUNT)
     return false;
   const weekShare = getWeekShare(days, habits.allDays);
-  if (distanceKm > MAX_COMMUTE_KM)
+  if (isRemote)
     return (
       weekShare >= MIN_REMOTE_WEEK_SHARE &&
       getSpanDays(days) >= MIN_REMOTE_SPAN_DAYS
@@ -71,35 +71,38 @@ function isRoutinePeriod(
     weekShare * WEEK_SHARE_SCORE +
     Math.max(getWorkScore(days), 0) +
     getVolumeScore(days, habits);
-  return weekShare >= MIN_WEEK_SHARE && score >= MIN_ROUTINE_SCORE;
+  return weekShare >= minWeekShare && score >= MIN_ROUTINE_SCORE;
 }
 
-/** Returns `home`, then the other places that the user visits routinely. */
+/** Finds the routinely visited `clusters` apart from `knownAnchors`, of which the first is the home. */
 export function* findAnchors(
-  home: Coordinates,
-  neighborhoods: readonly Cluster[],
+  clusters: readonly Cluster[],
+  knownAnchors: readonly Anchor[],
+  minWeekShare: number,
   habits: PhotoHabits
 ): SlicedTask<Anchor[]> {
-  const anchors: Anchor[] = [{ lat: home.lat, lon: home.lon, role: 'home' }];
-  for (const { lat, lon, days, visits } of neighborhoods) {
+  const anchors = [...knownAnchors];
+  for (const cluster of clusters) {
+    const { days, visits } = cluster;
     if (days.length < MIN_WEEK_COUNT) continue;
     yield;
     const distancesKm = anchors.map((anchor) =>
-      getDistanceKm(lat, lon, anchor.lat, anchor.lon)
+      getSeparationKm(cluster, anchor)
     );
     if (Math.min(...distancesKm) < MIN_ANCHOR_SEPARATION_KM) continue;
+    const isRemote = distancesKm[0] > MAX_COMMUTE_KM;
     const periods = splitPeriods(
       days,
       (gap) => gap.lastDay - gap.firstDay >= MAX_GAP_DAYS
     );
     if (
       [days, ...periods].some((period) =>
-        isRoutinePeriod(period, distancesKm[0], habits)
+        isRoutinePeriod(period, isRemote, minWeekShare, habits)
       )
     ) {
       const role = getWorkScore(days) >= MIN_WORK_SCORE ? 'work' : 'other';
       anchors.push({ ...getMedianPosition(visits), role });
     }
   }
-  return anchors;
+  return anchors.slice(knownAnchors.length);
 }

@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 
-import { type Coordinates, getDistanceKm } from '@/shared/lib/geo';
+import { type Coordinates, isWithinKm } from '@/shared/lib/geo';
 import type { SlicedTask } from '@/shared/lib/task';
 
 import { mergeNearbyGroups, sliceCluster, sliceClusters } from './clusters';
@@ -25,9 +25,9 @@ function* locateHomes(
 ): SlicedTask<Home[]> {
   const area = sliceCluster(residence.area, residence);
   const candidates = neighborhoods.filter(
-    ({ lat, lon, days }) =>
-      days.length >= MIN_WEEK_COUNT &&
-      getDistanceKm(lat, lon, area.lat, area.lon) <= AREA_RADIUS_KM
+    (neighborhood) =>
+      neighborhood.days.length >= MIN_WEEK_COUNT &&
+      isWithinKm(neighborhood, area, AREA_RADIUS_KM)
   );
   const getOwnDays = (segment: Residence<Cluster>) =>
     sliceDays(segment.area.days, segment);

@@ -1,4 +1,4 @@
-import sumBy from 'lodash/sumBy';
+import difference from 'lodash/difference';
 
 import type { SlicedTask } from '@/shared/lib/task';
 
@@ -22,17 +22,21 @@ export const MAX_GAP_DAYS = 110;
 const MAX_ABSENT_WEEKS = 6;
 /** With more weeks of photos only elsewhere, the user did not live in the first or last home. */
 const MAX_UNEXPLAINED_WEEKS = 26;
-const MIN_CURRENT_SPAN_DAYS = 56;
-const MIN_PAST_SPAN_DAYS = 100;
-const MIN_NOMADIC_SPAN_DAYS = 180;
-const LONG_SPAN_DAYS = 365;
 const MIN_LONG_WEEK_SHARE = 0.3;
 const MIN_SHORT_WEEK_SHARE = 0.4;
 const MAX_SHORT_AWAY_SHARE = 0.35;
 /** Photo days elsewhere that are at most this far apart are one absence. */
 const MAX_TRAVEL_GAP_DAYS = 3;
-/** When homes explain less of the library, long stays are the user's way of traveling. */
+/** The user has no fixed home when homes explain at most this share of the weeks with photos. */
 const MIN_SETTLED_SHARE = 1 / 3;
+/** The same holds when the unexplained weeks are continuous travel, with this many photo days each. */
+const NOMADIC_DAYS_PER_WEEK = 4.5;
+
+/** The minimum spans, in days, of the current home, of a former home and of a long period. */
+const SETTLED_SPANS = { current: 56, former: 100, long: 365 };
+const NOMADIC_SPANS = { current: 120, former: 180, long: 730 };
+
+type MinSpans = typeof SETTLED_SPANS;
 
 function countWeeksIn(allDays: number[], firstDay: number, lastDay: number) {
   return countWeeks(sliceDays(allDays, { firstDay, lastDay }));
@@ -56,17 +60,17 @@ function getAwayShare(period: number[], allDays: number[]): number {
 function isResidentPeriod(
   period: number[],
   allDays: number[],
-  minPastSpanDays: number
+  minSpans: MinSpans
 ): boolean {
   if (countWeeks(period) < MIN_WEEK_COUNT) return false;
   const spanDays = getSpanDays(period);
   const weekShare = getWeekShare(period, allDays);
-  if (spanDays >= LONG_SPAN_DAYS) return weekShare >= MIN_LONG_WEEK_SHARE;
+  if (spanDays >= minSpans.long) return weekShare >= MIN_LONG_WEEK_SHARE;
   const { lastDay } = getDayRange(period);
   const isCurrent =
     countWeeksIn(allDays, lastDay + 1, Infinity) < MAX_ABSENT_WEEKS;
   return (
-    spanDays >= (isCurrent ? MIN_CURRENT_SPAN_DAYS : minPastSpanDays) &&
+    spanDays >= (isCurrent ? minSpans.current : minSpans.former) &&
     weekShare >= MIN_SHORT_WEEK_SHARE &&
     getAwayShare(period, allDays) <= MAX_SHORT_AWAY_SHARE
   );
@@ -76,7 +80,7 @@ function isResidentPeriod(
 function* confirmSegments<Area extends DaySet>(
   segments: readonly Residence<Area>[],
   allDays: number[],
-  minPastSpanDays: number
+  minSpans: MinSpans
 ): SlicedTask<Residence<Area>[]> {
   const isAbsence = ({ firstDay, lastDay }: DayRange) =>
     lastDay - firstDay >= MAX_GAP_DAYS ||
@@ -87,14 +91,32 @@ function* confirmSegments<Area extends DaySet>(
     const days = sliceDays(segment.area.days, segment);
     for (const period of splitPeriods(days, isAbsence)) {
       yield;
-      if (isResidentPeriod(period, allDays, minPastSpanDays))
+      if (isResidentPeriod(period, allDays, minSpans))
         confirmed.push({ area: segment.area, ...getDayRange(period) });
     }
   }
   return confirmed;
 }
 
-/** The range of `days`, unbounded at each end that is near that end of the library. */
+function isNomadic(
+  periods: readonly Residence<DaySet>[],
+  allDays: number[]
+): boolean {
+  const settledDays = periods.flatMap((period) => sliceDays(allDays, period));
+  const unexplainedDays = difference(
+    allDays,
+    settledDays,
+    ...new Set(periods.map((period) => period.area.days))
+  );
+  const unexplainedWeekCount = countWeeks(unexplainedDays);
+  return (
+    countWeeks(settledDays) <= MIN_SETTLED_SHARE * countWeeks(allDays) ||
+    (unexplainedWeekCount >= MAX_UNEXPLAINED_WEEKS &&
+      unexplainedDays.length >= NOMADIC_DAYS_PER_WEEK * unexplainedWeekCount)
+  );
+}
+
+/** Removes each limit that is fewer than `maxWeekCount` photo weeks from its end of the library. */
 function getOpenRange(
   { firstDay, lastDay }: DayRange,
   allDays: number[],
@@ -123,16 +145,9 @@ export function* findResidences<Area extends DaySet>(
   const segments = yield* segmentTimeline(
     areas.filter((area) => area.days.length >= MIN_WEEK_COUNT)
   );
-  const periods = yield* confirmSegments(segments, allDays, MIN_PAST_SPAN_DAYS);
-  const settledWeekCount = sumBy(periods, (period) =>
-    countWeeks(sliceDays(allDays, period))
-  );
-  if (settledWeekCount <= MIN_SETTLED_SHARE * countWeeks(allDays)) {
-    const stays = yield* confirmSegments(
-      periods,
-      allDays,
-      MIN_NOMADIC_SPAN_DAYS
-    );
+  const periods = yield* confirmSegments(segments, allDays, SETTLED_SPANS);
+  if (isNomadic(periods, allDays)) {
+    const stays = yield* confirmSegments(periods, allDays, NOMADIC_SPANS);
     return stays.map((stay) => ({
       ...stay,
       ...getOpenRange(stay, allDays, MAX_ABSENT_WEEKS),

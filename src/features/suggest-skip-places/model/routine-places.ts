@@ -1,113 +1,158 @@
-import { type Coordinates, getDistanceKm } from '@/shared/lib/geo';
+import {
+  type Coordinates,
+  getSeparationKm,
+  isWithinKm,
+} from '@/shared/lib/geo';
 import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
 
 import { findAnchors } from './anchors';
+import { mergeNearbyGroups } from './clusters';
+import { sortDistinctDays } from './day-sets';
 import { measurePhotoHabits, type PhotoHabits } from './photo-habits';
-import { chooseRadiusKm, MAX_RADIUS_KM } from './routine-radius';
+import {
+  chooseRadiusKm,
+  type Excursion,
+  MAX_RADIUS_KM,
+} from './routine-radius';
 import type { Anchor, Cluster, RoutinePlace, Visit } from './types';
 
 export const NEIGHBORHOOD_RADIUS_KM = 2;
 
+const MIN_NEIGHBORHOOD_WEEK_SHARE = 0.1;
+/** A routine without one frequent address is visible only at the scale of a district. */
+const DISTRICT_RADIUS_KM = 15;
+const MIN_DISTRICT_WEEK_SHARE = 0.35;
+/** How far a place grows for an isolated day; farther when photo counts show that it is no outing. */
+const MAX_ERRAND_KM = 12;
+const MAX_LOW_VOLUME_ERRAND_KM = 25;
 const VISITS_PER_STEP = 500;
-
-function isWithin(
-  first: Coordinates,
-  second: Coordinates,
-  radiusKm: number
-): boolean {
-  return (
-    getDistanceKm(first.lat, first.lon, second.lat, second.lon) <= radiusKm
-  );
-}
 
 function isCovered(
   point: Coordinates,
   places: readonly RoutinePlace[]
 ): boolean {
-  return places.some((place) => isWithin(point, place, place.radiusKm));
+  return places.some((place) => isWithinKm(point, place, place.radiusKm));
 }
 
-/** Assigns each visit to its nearest anchor, and gives each anchor a radius for its visits. */
+/** Assigns each visit to its nearest anchor. The result is parallel to `anchors`. */
+function* collectExcursions(
+  anchors: readonly Anchor[],
+  neighborhoods: readonly Cluster[]
+): SlicedTask<Excursion[][]> {
+  const excursionMaps = anchors.map(() => new Map<number, Excursion>());
+
+  function assignVisit(visit: Visit) {
+    const distancesKm = anchors.map((anchor) => getSeparationKm(anchor, visit));
+    const distanceKm = Math.min(...distancesKm);
+    if (distanceKm > MAX_RADIUS_KM) return;
+    const excursionsByDay = excursionMaps[distancesKm.indexOf(distanceKm)];
+    const excursion = excursionsByDay.get(visit.day);
+    const visits = excursion?.visits ?? [];
+    visits.push(visit);
+    if (excursion === undefined || distanceKm > excursion.distanceKm)
+      excursionsByDay.set(visit.day, {
+        visits,
+        farthestVisit: visit,
+        distanceKm,
+      });
+  }
+
+  const reachKm = MAX_RADIUS_KM + NEIGHBORHOOD_RADIUS_KM;
+  for (const neighborhood of neighborhoods) {
+    if (!anchors.some((anchor) => isWithinKm(neighborhood, anchor, reachKm)))
+      continue;
+    const { visits } = neighborhood;
+    yield* forEachChunk(
+      visits.length,
+      (start, end) => visits.slice(start, end).forEach(assignVisit),
+      VISITS_PER_STEP
+    );
+  }
+  return excursionMaps.map((excursionsByDay) => [...excursionsByDay.values()]);
+}
+
+/** Gives each anchor a radius. Omits an anchor whose visits the earlier places cover. */
 function* fitPlaces(
   anchors: readonly Anchor[],
   neighborhoods: readonly Cluster[],
-  habits: PhotoHabits
+  { ordinaryPhotoCount }: PhotoHabits,
+  maxErrandKm = MAX_ERRAND_KM
 ): SlicedTask<RoutinePlace[]> {
-  const visits = neighborhoods.flatMap((neighborhood) => neighborhood.visits);
-  const assignments = anchors.map(() => ({
-    visits: [] as Visit[],
-    distancesKm: [] as number[],
-    distancesByDay: new Map<number, number>(),
-  }));
-
-  function assignVisit(visit: Visit) {
-    const distancesKm = anchors.map(({ lat, lon }) =>
-      getDistanceKm(lat, lon, visit.lat, visit.lon)
-    );
-    const distanceKm = Math.min(...distancesKm);
-    if (distanceKm > MAX_RADIUS_KM) return;
-    const assignment = assignments[distancesKm.indexOf(distanceKm)];
-    assignment.visits.push(visit);
-    assignment.distancesKm.push(distanceKm);
-    if (distanceKm >= (assignment.distancesByDay.get(visit.day) ?? 0))
-      assignment.distancesByDay.set(visit.day, distanceKm);
-  }
-
-  yield* forEachChunk(
-    visits.length,
-    (start, end) => visits.slice(start, end).forEach(assignVisit),
-    VISITS_PER_STEP
-  );
+  const excursionLists = yield* collectExcursions(anchors, neighborhoods);
   const places: RoutinePlace[] = [];
-  for (const [anchorIndex, assignment] of assignments.entries()) {
-    const radiusKm = chooseRadiusKm(assignment.distancesByDay, habits);
-    places.push({
-      ...anchors[anchorIndex],
-      radiusKm,
-      visits: assignment.visits.filter(
-        (_, index) => assignment.distancesKm[index] <= radiusKm
-      ),
-    });
+  for (const [index, anchor] of anchors.entries()) {
+    const excursions = excursionLists[index];
+    if (excursions.length === 0) continue;
+    const radiusKm = yield* chooseRadiusKm(
+      excursions,
+      ordinaryPhotoCount,
+      maxErrandKm
+    );
     yield;
+    const dailyVisits = excursions.flatMap(
+      ({ visits, farthestVisit, distanceKm }) =>
+        distanceKm <= radiusKm
+          ? farthestVisit
+          : (visits.find((visit) => isWithinKm(visit, anchor, radiusKm)) ?? [])
+    );
+    if (
+      isCovered(anchor, places) &&
+      dailyVisits.every((visit) => isCovered(visit, places))
+    )
+      continue;
+    places.push({
+      ...anchor,
+      radiusKm,
+      days: sortDistinctDays(dailyVisits.map((visit) => visit.day)),
+    });
   }
   return places;
 }
 
-/** Covers the routine around `home` with as few places as possible. The home comes first. */
+/** Covers the routine around `home` with few places. The home comes first. */
 export function* findRoutinePlaces(
   home: Coordinates,
   neighborhoods: readonly Cluster[]
 ): SlicedTask<RoutinePlace[]> {
   const habits = yield* measurePhotoHabits(home, neighborhoods);
-  const anchors = yield* findAnchors(home, neighborhoods, habits);
-  const nearby = neighborhoods.filter((neighborhood) =>
-    anchors.some((anchor) =>
-      isWithin(neighborhood, anchor, MAX_RADIUS_KM + NEIGHBORHOOD_RADIUS_KM)
-    )
+  const homeAnchor: Anchor = { lat: home.lat, lon: home.lon, role: 'home' };
+  const anchors = yield* findAnchors(
+    neighborhoods,
+    [homeAnchor],
+    MIN_NEIGHBORHOOD_WEEK_SHARE,
+    habits
+  );
+  const workplaces = anchors.filter((anchor) => anchor.role === 'work');
+  let places = yield* fitPlaces(
+    [homeAnchor, ...workplaces],
+    neighborhoods,
+    habits
   );
 
-  // A shop or a school needs its own place only when the rest of the routine does not reach it.
-  const mainAnchors = anchors.filter((anchor) => anchor.role !== 'other');
-  const otherAnchors = anchors.filter((anchor) => anchor.role === 'other');
-  const mainNeighborhoods = nearby.filter(
-    (neighborhood) =>
-      !otherAnchors.some((anchor) =>
-        isWithin(neighborhood, anchor, NEIGHBORHOOD_RADIUS_KM)
-      )
-  );
-  let places = yield* fitPlaces(mainAnchors, mainNeighborhoods, habits);
-  if (otherAnchors.length > 0) {
-    const uncovered = otherAnchors.filter(
-      (anchor) => !isCovered(anchor, places)
-    );
-    places = yield* fitPlaces([...mainAnchors, ...uncovered], nearby, habits);
+  /** A shop or a school needs its own place only when the rest of the routine does not reach it. */
+  function* addUncovered(candidates: readonly Anchor[]): SlicedTask<void> {
+    const uncovered = candidates.filter((anchor) => !isCovered(anchor, places));
+    if (uncovered.length > 0)
+      places = yield* fitPlaces(
+        [...places, ...uncovered],
+        neighborhoods,
+        habits
+      );
   }
 
-  const necessaryPlaces: RoutinePlace[] = [];
-  for (const place of places) {
-    if (place.visits.some((visit) => !isCovered(visit, necessaryPlaces)))
-      necessaryPlaces.push(place);
-    yield;
-  }
-  return necessaryPlaces;
+  yield* addUncovered(anchors);
+  const districts = yield* mergeNearbyGroups(
+    neighborhoods.filter((neighborhood) => !isCovered(neighborhood, places)),
+    DISTRICT_RADIUS_KM
+  );
+  yield* addUncovered(
+    yield* findAnchors(districts, places, MIN_DISTRICT_WEEK_SHARE, habits)
+  );
+  if (habits.ordinaryPhotoCount === null) return places;
+  return yield* fitPlaces(
+    places,
+    neighborhoods,
+    habits,
+    MAX_LOW_VOLUME_ERRAND_KM
+  );
 }

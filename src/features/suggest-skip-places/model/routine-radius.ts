@@ -1,19 +1,32 @@
 import sortedLastIndex from 'lodash/sortedLastIndex';
+import sumBy from 'lodash/sumBy';
 
-import type { PhotoHabits } from './photo-habits';
+import { isWithinKm } from '@/shared/lib/geo';
+import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
 
-/** A day that stays this close is routine, however many photos it has. */
+import { getQuantile } from './statistics';
+import type { Visit } from './types';
+
+/** A day that stays within this distance, or this quantile, is routine with any photo count. */
 const CORE_DISTANCE_KM = 5;
+const CORE_QUANTILE = 0.5;
 const MAX_ROUTINE_DISTANCE_KM = 30;
-/** The routine ends where the next day is this many times as far... */
+/** The routine ends where the next day is this many times as far, and beyond `maxErrandKm`. */
 const MAX_DISTANCE_RATIO = 1.35;
-/** ...and beyond this distance, which is larger when photo counts tell errands from outings. */
-const MAX_ERRAND_KM = 12;
-const MAX_LOW_VOLUME_ERRAND_KM = 25;
+/** The radius of a day's destination, relative to its distance. */
+const DESTINATION_RADIUS_RATIO = 0.4;
 
 const LOW_VOLUME_DAY_SCORE = 1;
 const HIGH_VOLUME_DAY_SCORE = -2;
 const SCORE_PER_KM = -0.1;
+const DAYS_PER_STEP = 200;
+
+/** The visits near one place on one day. */
+export interface Excursion {
+  visits: Visit[];
+  farthestVisit: Visit;
+  distanceKm: number;
+}
 
 /** Allows for GPS error and for errands slightly farther than any so far. Rounds up to 100 m. */
 function addMargin(distanceKm: number): number {
@@ -22,43 +35,65 @@ function addMargin(distanceKm: number): number {
 
 export const MAX_RADIUS_KM = addMargin(MAX_ROUTINE_DISTANCE_KM);
 
-/**
- * Chooses the radius that covers the most ordinary days and the fewest outings.
- * `distancesByDay` holds the farthest distance from the place on each day.
- */
-export function chooseRadiusKm(
-  distancesByDay: ReadonlyMap<number, number>,
-  { highVolumeDays }: PhotoHabits
-): number {
-  let coreKm = 0;
-  const outerDays: { day: number; distanceKm: number }[] = [];
-  distancesByDay.forEach((distanceKm, day) => {
-    if (distanceKm > CORE_DISTANCE_KM) outerDays.push({ day, distanceKm });
-    else coreKm = Math.max(coreKm, distanceKm);
-  });
-  outerDays.sort((first, second) => first.distanceKm - second.distanceKm);
+function countDestinationPhotos({
+  visits,
+  farthestVisit,
+  distanceKm,
+}: Excursion): number {
+  const radiusKm = distanceKm * DESTINATION_RADIUS_RATIO;
+  return sumBy(visits, (visit) =>
+    isWithinKm(visit, farthestVisit, radiusKm) ? visit.photoCount : 0
+  );
+}
 
-  const distancesKm = outerDays.map(({ distanceKm }) => distanceKm);
+/** Chooses the radius that covers the most ordinary days and the fewest outings. */
+export function* chooseRadiusKm(
+  excursions: readonly Excursion[],
+  ordinaryPhotoCount: number | null,
+  maxErrandKm: number
+): SlicedTask<number> {
+  const allDistancesKm = excursions.map(({ distanceKm }) => distanceKm);
+  const coreLimitKm = Math.max(
+    getQuantile(allDistancesKm, CORE_QUANTILE),
+    CORE_DISTANCE_KM
+  );
+  const outer = excursions
+    .filter(({ distanceKm }) => distanceKm > coreLimitKm)
+    .sort((first, second) => first.distanceKm - second.distanceKm);
+  const distancesKm = outer.map(({ distanceKm }) => distanceKm);
+  yield;
+
   const cumulativeScores = [0];
-  outerDays.forEach(({ day }, index) => {
-    const score = highVolumeDays?.has(day)
-      ? HIGH_VOLUME_DAY_SCORE
-      : LOW_VOLUME_DAY_SCORE;
-    cumulativeScores.push(cumulativeScores[index] + score);
-  });
-  const getScore = (radiusKm: number) =>
-    cumulativeScores[sortedLastIndex(distancesKm, radiusKm)] +
-    radiusKm * SCORE_PER_KM;
+  yield* forEachChunk(
+    outer.length,
+    (start, end) => {
+      for (let index = start; index < end; index++) {
+        const isHighVolume =
+          ordinaryPhotoCount !== null &&
+          countDestinationPhotos(outer[index]) > ordinaryPhotoCount;
+        cumulativeScores.push(
+          cumulativeScores[index] +
+            (isHighVolume ? HIGH_VOLUME_DAY_SCORE : LOW_VOLUME_DAY_SCORE)
+        );
+      }
+    },
+    DAYS_PER_STEP
+  );
 
-  const maxErrandKm = highVolumeDays ? MAX_LOW_VOLUME_ERRAND_KM : MAX_ERRAND_KM;
-  let bestRadiusKm = addMargin(coreKm);
-  let previousKm = coreKm;
-  for (const distanceKm of distancesKm) {
+  const coreKm = Math.max(
+    ...allDistancesKm.filter((distanceKm) => distanceKm <= coreLimitKm)
+  );
+  let previousKm = Math.min(coreKm, MAX_ROUTINE_DISTANCE_KM);
+  let best = { radiusKm: 0, score: -Infinity };
+  for (const distanceKm of [previousKm, ...distancesKm]) {
     const limitKm = Math.max(previousKm * MAX_DISTANCE_RATIO, maxErrandKm);
     if (distanceKm > Math.min(limitKm, MAX_ROUTINE_DISTANCE_KM)) break;
     previousKm = distanceKm;
     const radiusKm = addMargin(distanceKm);
-    if (getScore(radiusKm) > getScore(bestRadiusKm)) bestRadiusKm = radiusKm;
+    const score =
+      cumulativeScores[sortedLastIndex(distancesKm, radiusKm)] +
+      radiusKm * SCORE_PER_KM;
+    if (score > best.score) best = { radiusKm, score };
   }
-  return bestRadiusKm;
+  return best.radiusKm;
 }

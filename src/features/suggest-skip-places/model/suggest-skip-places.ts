@@ -11,40 +11,26 @@ import { collectCells, mergeNearbyGroups, sliceClusters } from './clusters';
 import { getDayRange, sortDistinctDays } from './day-sets';
 import { findHomes } from './homes';
 import { findRoutinePlaces, NEIGHBORHOOD_RADIUS_KM } from './routine-places';
-import type {
-  DayRange,
-  DaySet,
-  RoutinePlace,
-  SkipPlaceSuggestion,
-} from './types';
+import type { DayRange, RoutinePlace, SkipPlaceSuggestion } from './types';
 
 const KEY_STEPS_PER_DEGREE = 100;
 
-/** `DayRange` is the validity of the place; `days` are the days with a photo in it. */
-interface DatedPlace extends RoutinePlace, DayRange, DaySet {}
+/** The range is the validity of the place. */
+type DatedPlace = RoutinePlace & DayRange;
 
-/** The places of a former home are valid from their first photo; a first home has no limits. */
+/** Limits the places of a home to the dates of their photos, unless the user always lived there. */
 function addValidity(
   places: readonly RoutinePlace[],
   home: DayRange
 ): DatedPlace[] {
-  const daySets = places.map(({ visits }) =>
-    sortDistinctDays(visits.map((visit) => visit.day))
+  const validity = getDayRange(
+    sortDistinctDays(places.flatMap((place) => place.days))
   );
-  const isUnbounded = home.firstDay === -Infinity && home.lastDay === Infinity;
-  const firstDay = isUnbounded
-    ? -Infinity
-    : Math.min(...daySets.map((days) => days[0]));
-  const lastDay =
-    home.lastDay === Infinity
-      ? Infinity
-      : Math.max(...daySets.map((days) => getDayRange(days).lastDay));
-  return places.map((place, index) => ({
-    ...place,
-    days: daySets[index],
-    firstDay,
-    lastDay,
-  }));
+  if (home.lastDay === Infinity) {
+    validity.lastDay = Infinity;
+    if (home.firstDay === -Infinity) validity.firstDay = -Infinity;
+  }
+  return places.map((place) => ({ ...place, ...validity }));
 }
 
 function getPositionKey({ lat, lon }: RoutinePlace): string {

@@ -49,7 +49,6 @@ export interface Anchor extends Coordinates {
   role: PlaceRole;
 }
 
-export interface RoutinePlace extends Anchor {
+export interface RoutinePlace extends Anchor, DaySet {
   radiusKm: number;
-  visits: Visit[];
 }

@@ -1,3 +1,5 @@
+import type { Coordinates } from './coordinates';
+
 export const EARTH_RADIUS_KM = 6371.0088;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
@@ -20,4 +22,17 @@ export function getDistanceKm(
   return (
     2 * EARTH_RADIUS_KM * Math.asin(haversine < 1 ? Math.sqrt(haversine) : 1)
   );
+}
+
+export function getSeparationKm(from: Coordinates, to: Coordinates): number {
+  return getDistanceKm(from.lat, from.lon, to.lat, to.lon);
+}
+
+/** `radiusKm` is inclusive. */
+export function isWithinKm(
+  from: Coordinates,
+  to: Coordinates,
+  radiusKm: number
+): boolean {
+  return getSeparationKm(from, to) <= radiusKm;
 }
