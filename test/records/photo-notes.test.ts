@@ -77,6 +77,16 @@ test('keeps the later text and offers the earlier when two phones key one photo 
     { b1: 'later' },
   ]);
 
+  // The first write fails, and a crash prevents any rollback.
+  Object.assign(phoneA.faults, {
+    writeCountUntilFailure: 0,
+    writeCountUntilCrash: 2,
+  });
+  const { replacedNotes, restoreReplacedNote } = getNotes(phoneA);
+  await expect(restoreReplacedNote(replacedNotes[0].id)).rejects.toThrow();
+  await phoneA.restartApp();
+  expect(listReplacedTexts(phoneA)).toEqual(['earlier']);
+
   await getNotes(phoneA).restoreReplacedNote(
     getNotes(phoneA).replacedNotes[0].id
   );

@@ -20,8 +20,7 @@ export function readNoteText(
 export function createEditHistory() {
   const authorsByText = new Map<string, SimulatedPhone>();
   const overwrittenTexts = new Set<string | undefined>();
-  /** Overwritten texts that may be current all the same. */
-  const revivableTexts = new Set<string | undefined>();
+  const restoredTexts = new Set<string>();
   let editCount = 0;
 
   async function editNote(
@@ -41,17 +40,15 @@ export function createEditHistory() {
     const note = replacedNotes.at(0);
     if (!note?.target) return;
     const visibleText = readNoteText(phone, note.target);
-    await restoreReplacedNote(note.id).catch((error: unknown) => {
-      // A restore can take two writes, and a crash between them leaves the first in effect.
-      if (phone.faults.hasCrashed) {
-        overwrittenTexts.add(visibleText);
-        revivableTexts.add(visibleText).add(note.text);
+    try {
+      await restoreReplacedNote(note.id);
+    } finally {
+      // The text can be restored although removing its offer fails.
+      if (readNoteText(phone, note.target) === note.text) {
+        overwrittenTexts.add(visibleText).delete(note.text);
+        restoredTexts.add(note.text);
       }
-      throw error;
-    });
-    overwrittenTexts.add(visibleText);
-    overwrittenTexts.delete(note.text);
-    revivableTexts.add(note.text);
+    }
   }
 
   function assertNoLoss(finalTexts: readonly (string | undefined)[]): void {
@@ -59,7 +56,7 @@ export function createEditHistory() {
       const isFinal = finalTexts.includes(text);
       if (overwrittenTexts.has(text)) {
         assert(
-          !isFinal || revivableTexts.has(text),
+          !isFinal || restoredTexts.has(text),
           `text=${text} outlived the edit that was made on it`
         );
       } else {

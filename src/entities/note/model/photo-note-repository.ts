@@ -141,6 +141,14 @@ export function createPhotoNoteRepository(
     });
   }
 
+  function restoreValue(key: string, value: PhotoNoteValue) {
+    return runTransaction(({ setValue }) => {
+      const photo = photosByKey.get(key);
+      const targetKey = (photo && listRecords(photo.assetId).at(0)?.key) ?? key;
+      setValue(targetKey, mergeValue(targetKey, value));
+    });
+  }
+
   function listConflicts(): NoteConflict[] {
     return listReplacedRecords(collection).map(
       ({ id, key, record, dismissText }) => {
@@ -150,18 +158,9 @@ export function createPhotoNoteRepository(
             ...getNote(id, record, (photo ?? record.value.photo).localDate),
             target: photo ? { type: 'photo', photo } : null,
           },
+          // The text can go to another record, so it must be durable before its offer is removed.
           restoreText: () =>
-            runInOrder(() =>
-              runTransaction((transaction) => {
-                const displayed = photo && listRecords(photo.assetId).at(0);
-                const targetKey = displayed?.key ?? key;
-                transaction.setValue(
-                  targetKey,
-                  mergeValue(targetKey, record.value)
-                );
-                transaction.dismissReplacedVersion(key, record.updatedAtMs);
-              })
-            ),
+            runInOrder(restoreValue, key, record.value).then(dismissText),
           dismissText,
         };
       }
