@@ -213,3 +213,22 @@ test('applies a save and a deletion in call order when neither is awaited', asyn
   ]);
   expect(readTexts(phoneA)).toEqual({});
 });
+
+test('keeps the displayed text when a crash interrupts the deletion of two records for one photo', async () => {
+  const { phoneA, phoneB, waitForSync } = await launchPhones(
+    { photos: [createPhoto('a1')] },
+    { photos: [createPhoto('b1')] }
+  );
+  await savePhotoNote(phoneA, 0, 'earlier');
+  phoneB.setOnline(false);
+  await waitForSync();
+  phoneA.setOnline(false);
+  await savePhotoNote(phoneB, 0, 'later');
+  phoneB.setOnline(true);
+  await waitForSync();
+
+  phoneB.faults.writeCountUntilCrash = 1;
+  await expect(savePhotoNote(phoneB, 0, '')).rejects.toThrow();
+  await phoneB.restartApp();
+  expect(readTexts(phoneB)).toEqual({ b1: 'later' });
+});

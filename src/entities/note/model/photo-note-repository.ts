@@ -115,14 +115,19 @@ export function createPhotoNoteRepository(
     };
   }
 
-  function deleteNote({ assetId }: NotePhoto, edit: NoteEdit) {
-    return runTransaction(({ setValue }) =>
-      listRecords(assetId).forEach(({ key, record }, index) =>
-        setValue(key, null, {
-          isConcurrent: index > 0 || edit.isConcurrentWith(record),
-        })
-      )
-    );
+  /** Deletes the displayed record last, so that an interruption never reveals a superseded one. */
+  async function deleteNote(photo: NotePhoto, edit: NoteEdit): Promise<void> {
+    const hasMoreRecords = await runTransaction(({ setValue }) => {
+      const laterRecords = listRecords(photo.assetId);
+      const earliest = laterRecords.pop();
+      if (!earliest) return false;
+      const isSuperseded = laterRecords.length > 0;
+      setValue(earliest.key, null, {
+        isConcurrent: isSuperseded || edit.isConcurrentWith(earliest.record),
+      });
+      return isSuperseded;
+    });
+    if (hasMoreRecords) await deleteNote(photo, edit);
   }
 
   async function saveNote(photo: NotePhoto, edit: NoteEdit) {
