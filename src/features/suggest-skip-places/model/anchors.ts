@@ -29,6 +29,8 @@ const MIN_WORK_SCORE = 2;
 const WEEK_SHARE_SCORE = 12;
 const LOW_VOLUME_SCORE = 3;
 const HIGH_VOLUME_SCORE = -2;
+const NEARBY_KM = 20;
+const NEARBY_SCORE = 3;
 const MIN_ROUTINE_SCORE = 5;
 
 function getWorkScore(days: number[]): number {
@@ -52,17 +54,17 @@ function countStays(days: number[]): number {
   return splitPeriods(days, (gap) => gap.lastDay >= gap.firstDay).length;
 }
 
-/** Frequent, weekday-only and low-volume visits distinguish routine from a favorite day trip. */
+/** Frequent, nearby, weekday-only and low-volume visits distinguish routine from a favorite day trip. */
 function isRoutinePeriod(
   days: number[],
-  isRemote: boolean,
+  distanceKm: number,
   minWeekShare: number,
   habits: PhotoHabits
 ): boolean {
   if (Math.min(countWeeks(days), countStays(days)) < MIN_WEEK_COUNT)
     return false;
   const weekShare = getWeekShare(days, habits.allDays);
-  if (isRemote)
+  if (distanceKm > MAX_COMMUTE_KM)
     return (
       weekShare >= MIN_REMOTE_WEEK_SHARE &&
       getSpanDays(days) >= MIN_REMOTE_SPAN_DAYS
@@ -70,7 +72,8 @@ function isRoutinePeriod(
   const score =
     weekShare * WEEK_SHARE_SCORE +
     Math.max(getWorkScore(days), 0) +
-    getVolumeScore(days, habits);
+    getVolumeScore(days, habits) +
+    (distanceKm <= NEARBY_KM ? NEARBY_SCORE : 0);
   return weekShare >= minWeekShare && score >= MIN_ROUTINE_SCORE;
 }
 
@@ -90,14 +93,13 @@ export function* findAnchors(
       getSeparationKm(cluster, anchor)
     );
     if (Math.min(...distancesKm) < MIN_ANCHOR_SEPARATION_KM) continue;
-    const isRemote = distancesKm[0] > MAX_COMMUTE_KM;
     const periods = splitPeriods(
       days,
       (gap) => gap.lastDay - gap.firstDay >= MAX_GAP_DAYS
     );
     if (
       [days, ...periods].some((period) =>
-        isRoutinePeriod(period, isRemote, minWeekShare, habits)
+        isRoutinePeriod(period, distancesKm[0], minWeekShare, habits)
       )
     ) {
       const role = getWorkScore(days) >= MIN_WORK_SCORE ? 'work' : 'other';

@@ -1,16 +1,23 @@
+import groupBy from 'lodash/groupBy';
+
 import type { LocatedPhoto } from '@/entities/photo/index.domain';
 import { toEpochDay } from '@/shared/lib/date';
 import { getDistanceKm, KM_PER_DEGREE } from '@/shared/lib/geo';
 import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
 
 import { sliceDays, sortDistinctDays } from './day-sets';
-import type { Cluster, DayRange, Visit } from './types';
+import type { Cluster, DayRange, DaySet, Visit } from './types';
 
 const CELLS_PER_DEGREE = 400;
 const COLUMN_COUNT = 360 * CELLS_PER_DEGREE + 1;
 const CLUSTERS_PER_STEP = 100;
 
-type VisitGroup = Omit<Cluster, 'days'>;
+type VisitGroup = Omit<Cluster, 'days'> & Partial<DaySet>;
+
+/** A cell has one visit per day. */
+function countDays(group: VisitGroup): number {
+  return (group.days ?? group.visits).length;
+}
 
 /** Reduces the photos on land to one visit per grid cell and date. */
 export function* collectCells(
@@ -44,17 +51,16 @@ export function* collectCells(
 }
 
 /**
- * Leader clustering: in descending order of visits, a group joins the most visited leader within
+ * Leader clustering: in descending order of days, a group joins the most visited leader within
  * `radiusKm`, or becomes a leader.
  */
 export function* mergeNearbyGroups(
   groups: readonly VisitGroup[],
   radiusKm: number
 ): SlicedTask<Cluster[]> {
-  const ordered = groups
-    .filter((group) => group.visits.length > 1)
-    .sort((first, second) => second.visits.length - first.visits.length)
-    .concat(groups.filter((group) => group.visits.length === 1));
+  const groupsByDayCount = groupBy(groups, countDays);
+  // Integer keys enumerate in ascending order, which makes this a linear-time sort.
+  const ordered = Object.values(groupsByDayCount).reverse().flat();
   const clusters: Cluster[] = [];
   // A leader is listed in its own latitude row and both adjacent rows.
   const leadersByRow: Record<number, Cluster[] | undefined> = {};

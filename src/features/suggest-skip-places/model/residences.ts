@@ -1,4 +1,5 @@
 import difference from 'lodash/difference';
+import sumBy from 'lodash/sumBy';
 
 import type { SlicedTask } from '@/shared/lib/task';
 
@@ -24,7 +25,10 @@ const MAX_ABSENT_WEEKS = 6;
 const MAX_UNEXPLAINED_WEEKS = 26;
 const MIN_LONG_WEEK_SHARE = 0.3;
 const MIN_SHORT_WEEK_SHARE = 0.4;
-const MAX_SHORT_AWAY_SHARE = 0.35;
+/** The tolerated share of time away grows with each return, which marks a home. */
+const BASE_AWAY_SHARE = 0.25;
+const AWAY_SHARE_PER_RETURN = 0.025;
+const MAX_AWAY_SHARE = 0.55;
 /** Photo days elsewhere that are at most this far apart are one absence. */
 const MAX_TRAVEL_GAP_DAYS = 3;
 /** The user has no fixed home when homes explain at most this share of the weeks with photos. */
@@ -42,19 +46,21 @@ function countWeeksIn(allDays: number[], firstDay: number, lastDay: number) {
   return countWeeks(sliceDays(allDays, { firstDay, lastDay }));
 }
 
-/** The share of the span of `period` in which photos show the user elsewhere. */
-function getAwayShare(period: number[], allDays: number[]): number {
-  const presentDays = new Set(period);
-  const days = sliceDays(allDays, getDayRange(period));
-  let awayDayCount = 0;
-  days.forEach((day, index) => {
-    if (presentDays.has(day)) return;
-    const gapDays = day - days[index - 1];
-    const isSameAbsence =
-      gapDays <= MAX_TRAVEL_GAP_DAYS && !presentDays.has(days[index - 1]);
-    awayDayCount += isSameAbsence ? gapDays : 1;
-  });
-  return awayDayCount / getSpanDays(period);
+function isMostlyPresent(period: number[], allDays: number[]): boolean {
+  const awayDays = difference(sliceDays(allDays, getDayRange(period)), period);
+  const absences = splitPeriods(
+    awayDays,
+    (gap) =>
+      gap.lastDay - gap.firstDay + 1 >= MAX_TRAVEL_GAP_DAYS ||
+      sliceDays(period, gap).length > 0
+  );
+  return (
+    sumBy(absences, getSpanDays) / getSpanDays(period) <=
+    Math.min(
+      BASE_AWAY_SHARE + absences.length * AWAY_SHARE_PER_RETURN,
+      MAX_AWAY_SHARE
+    )
+  );
 }
 
 function isResidentPeriod(
@@ -72,7 +78,20 @@ function isResidentPeriod(
   return (
     spanDays >= (isCurrent ? minSpans.current : minSpans.former) &&
     weekShare >= MIN_SHORT_WEEK_SHARE &&
-    getAwayShare(period, allDays) <= MAX_SHORT_AWAY_SHARE
+    isMostlyPresent(period, allDays)
+  );
+}
+
+/** True for a run of frequent outings, during which a longer-lasting home has more weeks. */
+function isSecondaryTo(
+  period: Residence<DaySet>,
+  others: readonly Residence<DaySet>[]
+): boolean {
+  const weekCount = countWeeks(sliceDays(period.area.days, period));
+  return others.some(
+    (other) =>
+      other.lastDay - other.firstDay > period.lastDay - period.firstDay &&
+      countWeeks(sliceDays(other.area.days, period)) > weekCount
   );
 }
 
@@ -95,7 +114,7 @@ function* confirmSegments<Area extends DaySet>(
         confirmed.push({ area: segment.area, ...getDayRange(period) });
     }
   }
-  return confirmed;
+  return confirmed.filter((period) => !isSecondaryTo(period, confirmed));
 }
 
 function isNomadic(

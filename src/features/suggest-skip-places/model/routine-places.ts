@@ -75,7 +75,7 @@ function* collectExcursions(
 function* fitPlaces(
   anchors: readonly Anchor[],
   neighborhoods: readonly Cluster[],
-  { ordinaryPhotoCount }: PhotoHabits,
+  habits: PhotoHabits,
   maxErrandKm = MAX_ERRAND_KM
 ): SlicedTask<RoutinePlace[]> {
   const excursionLists = yield* collectExcursions(anchors, neighborhoods);
@@ -83,11 +83,7 @@ function* fitPlaces(
   for (const [index, anchor] of anchors.entries()) {
     const excursions = excursionLists[index];
     if (excursions.length === 0) continue;
-    const radiusKm = yield* chooseRadiusKm(
-      excursions,
-      ordinaryPhotoCount,
-      maxErrandKm
-    );
+    const radiusKm = yield* chooseRadiusKm(excursions, habits, maxErrandKm);
     yield;
     const dailyVisits = excursions.flatMap(
       ({ visits, farthestVisit, distanceKm }) =>

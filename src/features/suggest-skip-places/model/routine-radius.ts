@@ -4,12 +4,12 @@ import sumBy from 'lodash/sumBy';
 import { isWithinKm } from '@/shared/lib/geo';
 import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
 
-import { getQuantile } from './statistics';
+import { countWeeks } from './day-sets';
+import type { PhotoHabits } from './photo-habits';
 import type { Visit } from './types';
 
-/** A day that stays within this distance, or this quantile, is routine with any photo count. */
+/** A day that stays within this distance is routine with any photo count. */
 const CORE_DISTANCE_KM = 5;
-const CORE_QUANTILE = 0.5;
 const MAX_ROUTINE_DISTANCE_KM = 30;
 /** The routine ends where the next day is this many times as far, and beyond `maxErrandKm`. */
 const MAX_DISTANCE_RATIO = 1.35;
@@ -19,6 +19,9 @@ const DESTINATION_RADIUS_RATIO = 0.4;
 const LOW_VOLUME_DAY_SCORE = 1;
 const HIGH_VOLUME_DAY_SCORE = -2;
 const SCORE_PER_KM = -0.1;
+/** Beyond this distance, ordinary days must be denser than day trips usually are. */
+const OUTING_DISTANCE_KM = 22;
+const OUTING_SCORE_PER_KM_YEAR = -0.3;
 const DAYS_PER_STEP = 200;
 
 /** The visits near one place on one day. */
@@ -49,16 +52,11 @@ function countDestinationPhotos({
 /** Chooses the radius that covers the most ordinary days and the fewest outings. */
 export function* chooseRadiusKm(
   excursions: readonly Excursion[],
-  ordinaryPhotoCount: number | null,
+  { allDays, ordinaryPhotoCount }: PhotoHabits,
   maxErrandKm: number
 ): SlicedTask<number> {
-  const allDistancesKm = excursions.map(({ distanceKm }) => distanceKm);
-  const coreLimitKm = Math.max(
-    getQuantile(allDistancesKm, CORE_QUANTILE),
-    CORE_DISTANCE_KM
-  );
   const outer = excursions
-    .filter(({ distanceKm }) => distanceKm > coreLimitKm)
+    .filter(({ distanceKm }) => distanceKm > CORE_DISTANCE_KM)
     .sort((first, second) => first.distanceKm - second.distanceKm);
   const distancesKm = outer.map(({ distanceKm }) => distanceKm);
   yield;
@@ -80,10 +78,12 @@ export function* chooseRadiusKm(
     DAYS_PER_STEP
   );
 
-  const coreKm = Math.max(
-    ...allDistancesKm.filter((distanceKm) => distanceKm <= coreLimitKm)
+  const yearCount = countWeeks(allDays) / 52;
+  let previousKm = Math.max(
+    ...excursions.map(({ distanceKm }) =>
+      distanceKm > CORE_DISTANCE_KM ? 0 : distanceKm
+    )
   );
-  let previousKm = Math.min(coreKm, MAX_ROUTINE_DISTANCE_KM);
   let best = { radiusKm: 0, score: -Infinity };
   for (const distanceKm of [previousKm, ...distancesKm]) {
     const limitKm = Math.max(previousKm * MAX_DISTANCE_RATIO, maxErrandKm);
@@ -92,7 +92,10 @@ export function* chooseRadiusKm(
     const radiusKm = addMargin(distanceKm);
     const score =
       cumulativeScores[sortedLastIndex(distancesKm, radiusKm)] +
-      radiusKm * SCORE_PER_KM;
+      radiusKm * SCORE_PER_KM +
+      Math.max(radiusKm - OUTING_DISTANCE_KM, 0) *
+        yearCount *
+        OUTING_SCORE_PER_KM_YEAR;
     if (score > best.score) best = { radiusKm, score };
   }
   return best.radiusKm;
