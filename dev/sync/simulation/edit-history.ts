@@ -43,8 +43,11 @@ export function createEditHistory() {
     try {
       await restoreReplacedNote(note.id);
     } finally {
-      // The text can be restored although removing its offer fails.
-      if (readNoteText(phone, note.target) === note.text) {
+      // The text can be restored although removing its offer fails; repeating it then edits nothing.
+      if (
+        visibleText !== note.text &&
+        readNoteText(phone, note.target) === note.text
+      ) {
         overwrittenTexts.add(visibleText).delete(note.text);
         restoredTexts.add(note.text);
       }

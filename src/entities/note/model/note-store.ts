@@ -31,6 +31,7 @@ export interface NoteState {
    * change. Notes that arrive by sync or import are matched with the last `photoLookup`.
    */
   resolvePhotoNotes(photoLookup: PhotoLookup): Promise<void>;
+  /** For a photo, it can reject with the text restored and still listed; repeating it is safe. */
   restoreReplacedNote(id: string): Promise<void>;
   dismissReplacedNote(id: string): Promise<void>;
 }
