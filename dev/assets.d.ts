@@ -4,8 +4,14 @@ declare module '*.ttf' {
   export default url;
 }
 declare module '*.woff2' {
-  export { default } from '*.ttf';
+  const url: string;
+  export default url;
 }
 declare module '*.wasm' {
-  export { default } from '*.ttf';
+  const url: string;
+  export default url;
+}
+declare module '*/icon.png' {
+  const image: { uri: string };
+  export default image;
 }

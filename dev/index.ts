@@ -2,21 +2,36 @@ import { registerRootComponent } from 'expo';
 
 import { createApp } from '@/app/entrypoint';
 
+import { loadFonts } from './fonts';
+import { DevShell } from './panel/dev-shell';
+import { reloadOnReset } from './panel/reset-state';
+import { publishControls } from './panel/use-phone';
 import { createPhone } from './phone/create-phone';
 import { showSystemBars } from './system-ui/system-bars';
-import { parseUrlParameters } from './url-parameters';
+import { parseUrlParameters, type UrlParameters } from './url-parameters';
 
-async function startDevEntry() {
-  const parameters = parseUrlParameters(window.location.search);
+async function startApp(parameters: UrlParameters) {
   if (parameters.systemBars === 'show') showSystemBars();
   const { adapters, controls } = await createPhone(parameters);
-  window.devControls = controls;
+  publishControls(controls);
   // Benchmarks measure from this mark, which excludes the setup of the stand-ins.
   performance.mark('app-start');
   registerRootComponent(createApp(adapters));
 }
 
+async function startDevEntry() {
+  const parameters = parseUrlParameters(window.location.search);
+  reloadOnReset();
+  if (parameters.panel === 'hide') return startApp(parameters);
+
+  const wideWindowQuery = window.matchMedia('(min-width: 900px)');
+  wideWindowQuery.onchange = () => window.location.reload();
+  if (!wideWindowQuery.matches) return startApp(parameters);
+  await loadFonts('en');
+  registerRootComponent(DevShell);
+}
+
 startDevEntry().catch((error: Error) => {
   document.body.innerText = error.message;
-  throw error;
+  console.error(error);
 });

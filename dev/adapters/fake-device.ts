@@ -1,3 +1,4 @@
+import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 
 import type { Clock, Device, DeviceLocale } from '@/shared/ports';
@@ -40,7 +41,7 @@ export function createFakeDevice({
   return {
     appVersion: packageJson.version,
     getLocale: () => deviceLocale,
-    createUuid: () => crypto.randomUUID(),
+    createUuid: () => createUuid(),
     openSystemSettings,
     subscribeToAppState: (listener) =>
       foreground.subscribe((isForeground) => listener(isForeground)),

@@ -16,7 +16,9 @@ import { mergeLocalState, readLocalState } from './local-state';
 
 /** Once access changes, the `access` parameter must not restore the old level on reload. */
 function removeAccessParameter() {
-  for (const { history, location } of new Set([window, window.parent])) {
+  for (const { history, location } of window.frameElement
+    ? [window, window.parent]
+    : [window]) {
     history.replaceState(
       history.state,
       '',

@@ -7,7 +7,6 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
     <title>Tabiobi</title>
-    <link rel="icon" href="/favicon.svg" />
     <style>
       html,
       body,
