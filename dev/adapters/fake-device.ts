@@ -1,17 +1,9 @@
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 
-import type { Clock, Device, DeviceLocale } from '@/shared/ports';
+import type { Device, DeviceLocale } from '@/shared/ports';
 
 import packageJson from '../../package.json';
-
-export const systemClock: Clock = {
-  getNowMs: () => Date.now(),
-  scheduleTimeout(callback, delayMs) {
-    const timeoutId = setTimeout(callback, delayMs);
-    return () => clearTimeout(timeoutId);
-  },
-};
 
 const US_LOCALE: DeviceLocale = {
   languageTags: ['en-US'],

@@ -43,7 +43,9 @@
   align-items: center;
   gap: 12px;
 }
-.dev-panel header img { border-radius: 10px; }
+.dev-panel header img {
+  border-radius: 10px;
+}
 .dev-panel h1 {
   font-size: 20px;
   font-weight: 700;

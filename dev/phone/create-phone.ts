@@ -1,12 +1,9 @@
+import { systemClock } from '@/app/adapters/clock';
 import type { Adapters } from '@/shared/ports';
 
 import { browserFileTransfer } from '../adapters/browser-file-transfer';
 import { getBrowserLocale } from '../adapters/browser-locale';
-import {
-  createFakeDevice,
-  type FakeDevice,
-  systemClock,
-} from '../adapters/fake-device';
+import { createFakeDevice, type FakeDevice } from '../adapters/fake-device';
 import { createIndexedDbStorage } from '../adapters/indexed-db-storage';
 import { pointerMotionSensor } from '../adapters/pointer-motion-sensor';
 import { applyStorageLimit } from '../adapters/storage-limit';

@@ -15,9 +15,10 @@ async function fetchText(url: URL): Promise<string> {
 export async function startDevelopmentServer(port: number): Promise<void> {
   const metro = spawnExpo(['start', '--port', String(port)], 'pipe');
   metro.on('exit', (exitCode) => {
-if (exitCode) console.error(`Metro failed on port ${port}. Set PORT to use another.`);
-process.exit(exitCode ?? 1);
-});
+    if (exitCode)
+      console.error(`Metro failed on port ${port}. Set PORT to use another.`);
+    process.exit(exitCode ?? 1);
+  });
   await new Promise<void>((resolve) => {
     createInterface(metro.stdout!).on('line', (line) => {
       // Expo prints its URL before any bundle exists, so that line is withheld.

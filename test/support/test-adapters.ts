@@ -1,6 +1,7 @@
+import { systemClock } from '@/app/adapters/clock';
 import { type Adapters, SyncError } from '@/shared/ports';
 
-import { createFakeDevice, systemClock } from '../../dev/adapters/fake-device';
+import { createFakeDevice } from '../../dev/adapters/fake-device';
 import { createFakePhotoLibrary } from '../../dev/adapters/fake-photo-library';
 import { createMemoryStorage } from '../../dev/adapters/memory-storage';
 import { createNodeDatabase } from './node-database';
