@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import { createApp } from '@/app/entrypoint';
 
+import appIcon from '../assets/icon.png';
 import { loadFonts } from './fonts';
 import { DevShell } from './panel/dev-shell';
 import { reloadOnReset } from './panel/reset-state';
@@ -20,6 +21,7 @@ async function startApp(parameters: UrlParameters) {
 }
 
 async function startDevEntry() {
+  document.querySelector('link[rel=icon]')?.setAttribute('href', appIcon.uri);
   const parameters = parseUrlParameters(window.location.search);
   reloadOnReset();
   if (parameters.panel === 'hide') return startApp(parameters);

@@ -7,6 +7,7 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover"
     />
     <title>Tabiobi</title>
+    <link rel="icon" href="data:," />
     <style>
       html,
       body,
