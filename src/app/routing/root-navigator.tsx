@@ -9,7 +9,7 @@ import { OnboardingPage } from '@/pages/onboarding';
 import { PhotoDetailPage } from '@/pages/photo-detail';
 import { DayPage, TripPhotosPage } from '@/pages/photo-timeline';
 import { RegionsMapPage } from '@/pages/regions-map';
-import { SearchPage } from '@/pages/search';
+import { PlaceVisitsPage, SearchPage } from '@/pages/search';
 import { CreditsPage, HomeRegionPage, SettingsPage } from '@/pages/settings';
 import { SkipPlaceEditorPage, SkipPlacesPage } from '@/pages/skip-places';
 import { TripsPage } from '@/pages/trips';
@@ -68,6 +68,7 @@ export function RootNavigator() {
             }}
           />
           <Stack.Screen name="RegionsMap" component={RegionsMapPage} />
+          <Stack.Screen name="PlaceVisits" component={PlaceVisitsPage} />
           <Stack.Screen name="SkipPlaces" component={SkipPlacesPage} />
           <Stack.Screen
             name="SkipPlaceEditor"

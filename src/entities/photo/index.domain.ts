@@ -4,5 +4,5 @@ export {
   createPhotoRepository,
   type PhotoRepository,
 } from './api/photo-repository';
-export { PHOTO_SCHEMA } from './api/photo-rows';
+export { IS_AIRBORNE, PHOTO_SCHEMA } from './api/photo-rows';
 export * from './api/photo-statements';

@@ -1,1 +1,2 @@
+export { PlaceVisitsPage } from './ui/place-visits-page';
 export { SearchPage } from './ui/search-page';

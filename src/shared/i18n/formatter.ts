@@ -39,9 +39,9 @@ export function createFormatter(language: Language, locale: DeviceLocale) {
   const tag = resolveFormatTag(language, locale);
   const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(tag, {
-      ...options,
       timeZone: 'UTC',
       calendar: 'gregory',
+      ...options,
     });
   const getDateFormat = memoize((style: DateStyle) => {
     const options: Intl.DateTimeFormatOptions = DATE_STYLES[style];
@@ -52,13 +52,12 @@ export function createFormatter(language: Language, locale: DeviceLocale) {
         : options
     );
   });
-  const getTimeFormat = once(() =>
-    createDateFormat({
-      hour: 'numeric',
-      minute: '2-digit',
-      hourCycle: locale.uses24HourClock ? 'h23' : 'h12',
-    })
-  );
+  const timeOptions: Intl.DateTimeFormatOptions = {
+    hour: 'numeric',
+    minute: '2-digit',
+    hourCycle: locale.uses24HourClock ? 'h23' : 'h12',
+  };
+  const getTimeFormat = once(() => createDateFormat(timeOptions));
   const numberFormat = new Intl.NumberFormat(tag, { maximumFractionDigits: 1 });
 
   function formatDate(localDate: LocalDate, style: DateStyle = 'date'): string {
@@ -110,6 +109,12 @@ export function createFormatter(language: Language, locale: DeviceLocale) {
     /** The time of day in zone `tzId`. */
     formatTime: (utcMs: number, tzId: string) =>
       getTimeFormat().format(utcMs + getUtcOffsetMs(utcMs, tzId)),
+    /** The date and time in the phone's own zone. */
+    formatTimestamp: (utcMs: number) =>
+      new Date(utcMs).toLocaleString(tag, {
+        ...DATE_STYLES.monthDay,
+        ...timeOptions,
+      }),
     formatDistance(meters: number): string {
       const [unitMeters, unit, minMeters] = locale.usesMetricUnits
         ? [1000, 'km', 1000]

@@ -28,6 +28,8 @@ export type StackRoutes = {
     showsCoordinates?: boolean;
   };
   RegionsMap: undefined;
+  /** `areaCode` is a country code or a region code. */
+  PlaceVisits: { areaCode: string } | { cityId: number };
   SkipPlaces: undefined;
   SkipPlaceEditor: { type: 'point' | 'region' } | { skipPlaceId: string };
   HomeRegion: undefined;

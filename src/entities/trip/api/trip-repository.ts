@@ -13,6 +13,10 @@ export const TRIP_SCHEMA = [
   'CREATE TABLE trip_photos (trip_id TEXT PRIMARY KEY, date_runs TEXT NOT NULL)',
 ];
 
+/** A query with one row of `trip_id` and `asset_id` per trip photo. */
+export const TRIP_MEMBERS = `SELECT trip_id, CAST(asset.value AS TEXT) AS asset_id
+  FROM trip_photos, json_each(date_runs) AS run, json_each(run.value, '$.assetIds') AS asset`;
+
 const TRIPS_PER_STEP = 100;
 
 /** Returns the statements that replace all stored trips. `inputKey` identifies the input of their detection. */

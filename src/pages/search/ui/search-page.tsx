@@ -1,9 +1,65 @@
-import { Screen, ScreenHeader } from '@/shared/ui';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+
+import {
+  LoadingPlaceholder,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  useTabBarInset,
+} from '@/shared/ui';
+
+import { toSearchKey } from '../model/text-match';
+import { useSearchHistory } from '../model/use-search-history';
+import { useNoteEntries, usePlaceEntries } from '../model/use-search-index';
+import { SearchResults } from './search-results';
+import { SearchStart } from './search-start';
 
 export function SearchPage() {
+  const { t } = useTranslation(['search', 'common']);
+  const [query, setQuery] = useState('');
+  // Results render in an interruptible pass, after the field has shown the keystroke.
+  const deferredQuery = useDeferredValue(query);
+  const { saveQuery } = useSearchHistory();
+  const placeEntries = usePlaceEntries();
+  const noteEntries = useNoteEntries();
+  const paddingBottom = useTabBarInset();
+
+  function renderContent() {
+    if (toSearchKey(deferredQuery) === '')
+      return <SearchStart onSelectQuery={setQuery} />;
+    if (!placeEntries || !noteEntries)
+      return <LoadingPlaceholder blockHeights={[68, 68, 68]} />;
+    return (
+      <SearchResults
+        query={deferredQuery}
+        placeEntries={placeEntries}
+        {...noteEntries}
+      />
+    );
+  }
+
   return (
     <Screen>
-      <ScreenHeader title="Search" />
+      <ScreenHeader title={t('common:tabs.search')} />
+      <View className="px-4 pb-2">
+        <SearchField
+          placeholder={t('placeholder')}
+          value={query}
+          onChangeText={setQuery}
+          onSubmit={() => saveQuery(query)}
+        />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        automaticallyAdjustKeyboardInsets
+      >
+        <View className="gap-5 px-4 pt-3" style={{ paddingBottom }}>
+          {renderContent()}
+        </View>
+      </ScrollView>
     </Screen>
   );
 }

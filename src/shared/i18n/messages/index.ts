@@ -1,2 +1,5 @@
 export { common } from './common';
 export { library } from './library';
+export { search } from './search';
+export { settings } from './settings';
+export { sync } from './sync';
