@@ -1,4 +1,5 @@
 import { systemClock } from '@/app/adapters/clock';
+import { svgMapRenderer } from '@/features/render-svg-map';
 import type { Adapters } from '@/shared/ports';
 
 import { browserFileTransfer } from '../adapters/browser-file-transfer';
@@ -81,7 +82,7 @@ export async function createPhone(parameters: UrlParameters) {
     database: createWorkerDatabase(`${namespace}/sqlite/${source.libraryId}`),
     device,
     fileTransfer: browserFileTransfer,
-    mapRenderer: { InteractiveMap: () => null, StaticMap: () => null },
+    mapRenderer: svgMapRenderer,
     motionSensor: pointerMotionSensor,
     photoLibrary,
     storage: createIndexedDbStorage(`${namespace}/storage`),

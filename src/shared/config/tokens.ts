@@ -44,6 +44,19 @@ export const THEME_COLORS = {
 
 export type ThemeColor = keyof typeof THEME_COLORS;
 
+export const MAP_COLORS = {
+  sea: '#D6E8F2',
+  land: '#FBFAF6',
+  countryBorder: '#B4C3CC',
+  regionBorder: '#DEDCD4',
+  grid: '#7C8C96',
+  /** The land around the destination on a trip card. */
+  cardLand: '#F0F0F0',
+} as const;
+
+/** Opacity of a place's color on a map. */
+export const MAP_AREA_OPACITIES = { regular: 0.42, faint: 0.13, card: 0.28 };
+
 export const RADII = { control: 12, container: 16, modal: 24, full: 999 };
 
 /** [font size, line height] */
@@ -66,6 +79,7 @@ export const FONT_FAMILY = 'Inter';
 export const SHADOWS = {
   raised: '0 2px 10px rgba(0, 0, 0, 0.06)',
   floating: '0 4px 14px rgba(0, 0, 0, 0.1)',
+  marker: '0 2px 6px rgba(0, 0, 0, 0.25)',
 };
 
 export const SPACING_UNIT = 4;

@@ -2,6 +2,7 @@ import memoize from 'lodash/memoize';
 import once from 'lodash/once';
 
 import { addDays, getUtcOffsetMs, type LocalDate } from '../lib/date';
+import { METERS_PER_FOOT, METERS_PER_MILE } from '../lib/geo';
 import type { DeviceLocale } from '../ports';
 import { resolveFormatTag, type Language } from './language';
 
@@ -29,8 +30,6 @@ const DATE_STYLES = {
 type DateStyle = keyof typeof DATE_STYLES;
 
 const REFERENCE_SUNDAY = '2023-01-01';
-const METERS_PER_FOOT = 0.3048;
-const METERS_PER_MILE = 1609.344;
 
 export type Formatter = ReturnType<typeof createFormatter>;
 

@@ -1,11 +1,13 @@
 import type { ComponentType, ReactNode, Ref } from 'react';
 
-import type { Bounds, Coordinates } from '../lib/geo';
+import type { Bounds, Coordinates, ViewInsets } from '../lib/geo';
 
 export interface MapArea {
   /** An ISO 3166-2 region code or an ISO 3166-1 country code. */
   code: string;
   color: string;
+  /** A light tint, for an area that has others drawn over it. */
+  isFaint?: boolean;
 }
 
 export interface MapMarker extends Coordinates {
@@ -17,6 +19,7 @@ export interface MapMarker extends Coordinates {
 }
 
 export interface MapViewport {
+  /** The whole view, the part under `insets` included. */
   bounds: Bounds;
   /** Web Mercator zoom level: the world is 256 × 2^zoom points wide. */
   zoom: number;
@@ -37,8 +40,9 @@ export interface InteractiveMapProps {
   ref?: Ref<MapHandle>;
   accessibilityLabel: string;
   initialBounds: Bounds;
-  /** Points covered by other views. Bounds are fitted into the remaining area. */
+  /** Points covered by other views. Bounds are fitted into the remaining area, with a margin. */
   insets?: { top: number; bottom: number };
+  /** Keep the array's identity stable. */
   areas?: readonly MapArea[];
   markers?: readonly MapMarker[];
   pin?: MapPin;
@@ -50,6 +54,8 @@ export interface StaticMapProps {
   width: number;
   height: number;
   bounds: Bounds;
+  /** `bounds` is fitted inside these; the map still fills the whole view. */
+  insets?: ViewInsets;
   area: MapArea;
   /** Position of the red dot. */
   dot: Coordinates;

@@ -3,3 +3,4 @@ export { library } from './library';
 export { search } from './search';
 export { settings } from './settings';
 export { sync } from './sync';
+export { map } from './map';

@@ -3,6 +3,8 @@ import type { Coordinates } from './coordinates';
 export const EARTH_RADIUS_KM = 6371.0088;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
+export const METERS_PER_FOOT = 0.3048;
+export const METERS_PER_MILE = 1609.344;
 
 /** Haversine distance. Takes scalars because it runs once or more per photo. */
 export function getDistanceKm(

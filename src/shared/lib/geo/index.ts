@@ -1,3 +1,5 @@
+export * from './bounds';
 export * from './circle-index';
 export * from './coordinates';
 export * from './distance';
+export * from './mercator';
