@@ -1,3 +1,4 @@
+export type { PhotoCell, VisitedRegion } from './api/map-queries';
 export { comparePhotos } from './model/photo-order';
 export type * from './model/types';
 export {

@@ -1,2 +1,3 @@
 export * from './index.domain';
 export * from './model/preference-context';
+export { useHomeCountryCode } from './model/use-home-country-code';

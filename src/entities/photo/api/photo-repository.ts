@@ -9,6 +9,7 @@ import type {
   LocatedPhoto,
   PhotoRef,
 } from '../model/types';
+import { createMapQueries } from './map-queries';
 import {
   IS_AIRBORNE,
   LOCATED_PHOTO_COLUMNS,
@@ -40,6 +41,8 @@ export type PhotoRepository = ReturnType<typeof createPhotoRepository>;
 /** Reads the photo cache. Photo lists are in `comparePhotos` order. */
 export function createPhotoRepository(database: SqlDatabase) {
   return {
+    ...createMapQueries(database),
+
     /** Increases whenever the input of trip detection changes. */
     async getRevision(): Promise<number> {
       const [[revision]] = await database.queryRows<[number]>(

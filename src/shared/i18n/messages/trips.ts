@@ -1,0 +1,73 @@
+import { defineMessages } from '../define-messages';
+
+export const trips = defineMessages({
+  en: {
+    year: 'Year',
+    filter: 'Trip type',
+    filters: { all: 'All', domestic: 'Domestic', abroad: 'Abroad' },
+    counts: {
+      trip_one: 'Trip',
+      trip_other: 'Trips',
+      country_one: 'Country',
+      country_other: 'Countries',
+      prefecture_one: 'Prefecture',
+      prefecture_other: 'Prefectures',
+      state_one: 'State',
+      state_other: 'States',
+      province_one: 'Province',
+      province_other: 'Provinces',
+      canton_one: 'Canton',
+      canton_other: 'Cantons',
+      county_one: 'County',
+      county_other: 'Counties',
+      region_one: 'Region',
+      region_other: 'Regions',
+    },
+    countLabel: '{{count, number}} {{unit}}',
+    flownOver: 'Flown over: {{names}}',
+    nameSeparator: ', ',
+    empty: {
+      title: 'No trips yet — take or import photos with location',
+      description: 'Photos taken away from your Places to Skip become trips.',
+      action: 'Review Places to Skip',
+    },
+    emptyFilter: {
+      all: 'No trips in {{year}}',
+      domestic: 'No domestic trips in {{year}}',
+      abroad: 'No trips abroad in {{year}}',
+      description: 'Choose another year to keep looking.',
+      action: 'Show All Trips',
+    },
+  },
+  ja: {
+    year: '年',
+    filter: '旅の種類',
+    filters: { all: 'すべて', domestic: '国内', abroad: '海外' },
+    counts: {
+      trip_other: '旅の回数',
+      country_other: '国・地域',
+      prefecture_other: '都道府県',
+      state_other: '州',
+      province_other: '州・省',
+      canton_other: '州',
+      county_other: '県',
+      region_other: '国内の地域',
+    },
+    countLabel: '{{unit}} {{count, number}}',
+    flownOver: '上空通過：{{names}}',
+    nameSeparator: '、',
+    empty: {
+      title: 'まだ旅がありません',
+      description:
+        '位置情報つきの写真を撮るか、取り込んでください。「除外する場所」の外で撮った写真が旅になります。',
+      action: '除外する場所を確認',
+    },
+    emptyFilter: {
+      all: '{{year}}年の旅はありません',
+      domestic: '{{year}}年の国内の旅はありません',
+      abroad: '{{year}}年の海外の旅はありません',
+      description: 'ほかの年も見てみましょう。',
+      action: 'すべての旅を表示',
+    },
+  },
+});
