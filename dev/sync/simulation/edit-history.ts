@@ -39,19 +39,16 @@ export function createEditHistory() {
     const { replacedNotes, restoreReplacedNote } = phone.noteStore.getState();
     const note = replacedNotes.at(0);
     if (!note?.target) return;
-    const visibleText = readNoteText(phone, note.target);
-    try {
-      await restoreReplacedNote(note.id);
-    } finally {
-      // The text can be restored although removing its offer fails; repeating it then edits nothing.
-      if (
-        visibleText !== note.text &&
-        readNoteText(phone, note.target) === note.text
-      ) {
-        overwrittenTexts.add(visibleText).delete(note.text);
-        restoredTexts.add(note.text);
+    const { id, text, target } = note;
+    const visibleText = readNoteText(phone, target);
+    // The edit counts once it shows, even if removing the offer fails or a pull replaces it at once.
+    const unsubscribe = phone.noteStore.subscribe(() => {
+      if (visibleText !== text && readNoteText(phone, target) === text) {
+        overwrittenTexts.add(visibleText).delete(text);
+        restoredTexts.add(text);
       }
-    }
+    });
+    await restoreReplacedNote(id).finally(unsubscribe);
   }
 
   function assertNoLoss(finalTexts: readonly (string | undefined)[]): void {

@@ -53,11 +53,15 @@ export function createDayNoteRepository(
           ...getNote(id, record, localDate),
           target: { type: 'day', localDate },
         },
-        restoreText: () =>
-          collection.runTransaction((transaction) => {
-            transaction.setValue(localDate, record.value);
+        restoreText() {
+          const visibleRecord = collection.records.get(localDate);
+          return collection.runTransaction((transaction) => {
+            transaction.setValue(localDate, record.value, {
+              isConcurrent: collection.records.get(localDate) !== visibleRecord,
+            });
             transaction.dismissReplacedVersion(localDate, record.updatedAtMs);
-          }),
+          });
+        },
         dismissText,
       })
     );

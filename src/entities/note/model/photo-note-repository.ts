@@ -146,12 +146,22 @@ export function createPhotoNoteRepository(
     });
   }
 
+  /** The key of the record that is displayed for the photo of the record `key`. */
+  function getDisplayedKey(key: string): string {
+    const photo = photosByKey.get(key);
+    return (photo && listRecords(photo.assetId).at(0)?.key) ?? key;
+  }
+
   function restoreValue(key: string, value: PhotoNoteValue) {
-    return runTransaction(({ setValue }) => {
-      const photo = photosByKey.get(key);
-      const targetKey = (photo && listRecords(photo.assetId).at(0)?.key) ?? key;
-      setValue(targetKey, mergeValue(targetKey, value));
-    });
+    const visibleRecord = records.get(getDisplayedKey(key));
+    return runInOrder(() =>
+      runTransaction(({ setValue }) => {
+        const targetKey = getDisplayedKey(key);
+        setValue(targetKey, mergeValue(targetKey, value), {
+          isConcurrent: records.get(targetKey) !== visibleRecord,
+        });
+      })
+    );
   }
 
   function listConflicts(): NoteConflict[] {
@@ -164,8 +174,7 @@ export function createPhotoNoteRepository(
             target: photo ? { type: 'photo', photo } : null,
           },
           // The text can go to another record, so it must be durable before its offer is removed.
-          restoreText: () =>
-            runInOrder(restoreValue, key, record.value).then(dismissText),
+          restoreText: () => restoreValue(key, record.value).then(dismissText),
           dismissText,
         };
       }
