@@ -11,6 +11,8 @@ const DATE_STYLES = {
   monthYear: { year: 'numeric', month: 'long' },
   /** May */
   month: { month: 'short' },
+  /** September */
+  monthName: { month: 'long' },
   /** 2026, 2026年 */
   year: { year: 'numeric' },
   /** 4, 4日 */

@@ -10,6 +10,7 @@ import type {
   PhotoRef,
 } from '../model/types';
 import { createMapQueries } from './map-queries';
+import { createCalendarQueries } from './calendar-queries';
 import {
   IS_AIRBORNE,
   LOCATED_PHOTO_COLUMNS,
@@ -43,6 +44,7 @@ export function createPhotoRepository(database: SqlDatabase) {
   return {
     ...createMapQueries(database),
 
+    ...createCalendarQueries(database),
     /** Increases whenever the input of trip detection changes. */
     async getRevision(): Promise<number> {
       const [[revision]] = await database.queryRows<[number]>(

@@ -1,3 +1,4 @@
+export { calendar } from './calendar';
 export { common } from './common';
 export { library } from './library';
 export { search } from './search';

@@ -1,0 +1,68 @@
+import { useMemo, useState } from 'react';
+
+import { usePhotoQuery } from '@/entities/photo';
+import { useScanStore } from '@/features/scan-library';
+import { useAdapters } from '@/shared/dependencies';
+
+import { useCalendar } from './calendar-context';
+import { fillMonthGaps, toYearMonth, type YearMonth } from './year-month';
+
+export function useIsFirstScanRunning(): boolean {
+  return useScanStore((state) => !state.isComplete && state.error === null);
+}
+
+/** The months that can be shown, and the selected one: at first, that of the newest past photo. */
+export function useMonthSelection() {
+  const { clock } = useAdapters();
+  const { noteDates, today, tripsByMonth } = useCalendar();
+  const isFirstScanRunning = useIsFirstScanRunning();
+  const { data: extent, isPending } = usePhotoQuery(
+    ['calendar-extent'],
+    async (repository) => {
+      const [{ newestPastDate }, boundaryDates] = await Promise.all([
+        repository.getDateExtent(clock.getNowMs()),
+        repository.listBoundaryDates(),
+      ]);
+      return { newestPastDate, boundaryDates };
+    }
+  );
+
+  const [selectedMonth, selectMonth] = useState<YearMonth | null>(null);
+  const [jumpCount, setJumpCount] = useState(0);
+  function jumpToMonth(targetMonth: YearMonth): void {
+    selectMonth(targetMonth);
+    setJumpCount(jumpCount + 1);
+  }
+  if (selectedMonth === null && extent?.newestPastDate)
+    jumpToMonth(toYearMonth(extent.newestPastDate));
+  const month = selectedMonth ?? toYearMonth(today);
+
+  const contentMonths = useMemo(
+    () =>
+      fillMonthGaps([
+        ...[today, ...noteDates, ...(extent?.boundaryDates ?? [])].map(
+          toYearMonth
+        ),
+        ...tripsByMonth.keys(),
+      ]),
+    [today, noteDates, extent, tripsByMonth]
+  );
+  // The selected month stays when its last photo or note is deleted.
+  const months = useMemo(
+    () =>
+      contentMonths.includes(month)
+        ? contentMonths
+        : fillMonthGaps([...contentMonths, month]),
+    [contentMonths, month]
+  );
+
+  return {
+    isLoading: selectedMonth === null && (isPending || isFirstScanRunning),
+    month,
+    months,
+    selectMonth,
+    jumpToMonth,
+    /** The list's key: a jump mounts the list at the new month. */
+    jumpCount,
+  };
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Trip } from '@/entities/trip';
+
+import { useBannerSlides } from '../api/month-queries';
+import { useCalendar } from '../model/calendar-context';
+import { useIsFirstScanRunning } from '../model/use-month-selection';
+import type { YearMonth } from '../model/year-month';
+import { BannerCarousel } from './banner-carousel';
+import { IllustratedBanner } from './illustrated-banner';
+
+interface MonthBannerProps {
+  month: YearMonth;
+  trips: readonly Trip[];
+}
+
+export function MonthBanner({ month, trips }: MonthBannerProps) {
+  const groundTrips = trips.filter((trip) => !trip.isFlownOver);
+  return groundTrips.length > 0 ? (
+    <TripsBanner month={month} trips={groundTrips} />
+  ) : (
+    <EmptyBanner />
+  );
+}
+
+function TripsBanner({ month, trips }: MonthBannerProps) {
+  const slides = useBannerSlides(month, trips);
+  return slides?.length ? (
+    <BannerCarousel key={slides.length} slides={slides} trips={trips} />
+  ) : (
+    <View className="flex-1 rounded-container bg-separator" />
+  );
+}
+
+function EmptyBanner() {
+  const { t } = useTranslation('calendar');
+  const hasTrips = useCalendar().tripsByMonth.size > 0;
+  if (useIsFirstScanRunning())
+    return <IllustratedBanner title={t('findingTrips')} />;
+  return hasTrips ? (
+    <IllustratedBanner
+      title={t('quietTitle')}
+      subtitle={t('quietDescription')}
+    />
+  ) : (
+    <IllustratedBanner title={t('noTrips')} />
+  );
+}

@@ -1,0 +1,116 @@
+import Plane from 'lucide-react-native/icons/plane';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { usePlaceLabels } from '@/entities/region';
+import { useLocale } from '@/shared/i18n';
+import { Icon, Text, Touchable } from '@/shared/ui';
+
+import { fitBandLabel } from '../model/band-label';
+import type { BandSegment } from '../model/band-layout';
+import { useCalendar } from '../model/calendar-context';
+import { getBandFrame } from '../model/month-metrics';
+import { useCalendarNavigation } from '../model/use-calendar-navigation';
+
+/** The corner radius where a band continues in another week or month. */
+const CONTINUATION_RADIUS = 2;
+/** Brings a band that is alone in its week to a 44-point touch target. */
+const OUTER_HIT_SLOP = 12.5;
+const ONE_DAY_PADDING = 2;
+const MULTI_DAY_PADDING = 8;
+const PLANE_SIZE = 9;
+/** The icon, its gap and the dashed border. */
+const PLANE_WIDTH = PLANE_SIZE + 3;
+
+interface TripBandProps {
+  segment: BandSegment;
+  laneCount: number;
+}
+
+export function TripBand({ segment, laneCount }: TripBandProps) {
+  const { t } = useTranslation('calendar');
+  const { metrics } = useCalendar();
+  const { formatDateRange } = useLocale();
+  const { getAreaColor, getTripName } = usePlaceLabels();
+  const { openDay, openTrip } = useCalendarNavigation();
+
+  const { trips, laneIndex, hasStart, hasEnd } = segment;
+  const { id, groupingKey, isFlownOver, startDate, endDate } = trips[0];
+  const name = getTripName(trips[0]);
+  const frame = getBandFrame(segment, metrics);
+  const isOneDay = segment.columnCount === 1;
+  const padding = isOneDay ? ONE_DAY_PADDING : MULTI_DAY_PADDING;
+  const startRadius = hasStart ? frame.height / 2 : CONTINUATION_RADIUS;
+  const endRadius = hasEnd ? frame.height / 2 : CONTINUATION_RADIUS;
+
+  return (
+    <Touchable
+      testID="trip-band"
+      aria-label={`${isFlownOver ? t('flownOver', { name }) : name}, ${formatDateRange(startDate, endDate)}`}
+      onPress={() => (trips.length > 1 ? openDay(startDate) : openTrip(id))}
+      hitSlop={{
+        top: laneIndex === 0 ? OUTER_HIT_SLOP : 1,
+        bottom: laneIndex === laneCount - 1 ? OUTER_HIT_SLOP : 1,
+      }}
+      className={`absolute justify-center ${isOneDay ? 'items-center' : 'items-start'} ${isFlownOver ? 'border border-dashed border-foreground-tertiary bg-surface' : ''}`}
+      style={{
+        ...frame,
+        paddingLeft: isOneDay ? 0 : padding,
+        borderTopLeftRadius: startRadius,
+        borderBottomLeftRadius: startRadius,
+        borderTopRightRadius: endRadius,
+        borderBottomRightRadius: endRadius,
+        ...(!isFlownOver && { backgroundColor: getAreaColor(groupingKey) }),
+      }}
+    >
+      <BandLabel
+        name={name}
+        width={frame.width - 2 * padding}
+        fontScale={metrics.fontScale}
+        isFlownOver={isFlownOver}
+      />
+    </Touchable>
+  );
+}
+
+interface BandLabelProps {
+  name: string;
+  width: number;
+  fontScale: number;
+  isFlownOver: boolean;
+}
+
+function BandLabel({ name, width, fontScale, isFlownOver }: BandLabelProps) {
+  // The name takes priority over the icon; the dashed border still marks the band.
+  const hasPlane =
+    isFlownOver &&
+    !fitBandLabel(name, width - PLANE_WIDTH, fontScale).isTruncated;
+  const { lines, fontSize } = fitBandLabel(
+    name,
+    hasPlane ? width - PLANE_WIDTH : width,
+    fontScale
+  );
+  const color = isFlownOver ? 'foreground-secondary' : 'surface';
+  const textLines = lines.map((line, index) => (
+    <Text
+      key={index}
+      weight="semibold"
+      color={color}
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={{
+        fontSize,
+        lineHeight: fontSize * (lines.length > 1 ? 1.08 : 1.3),
+      }}
+    >
+      {line}
+    </Text>
+  ));
+  if (!hasPlane) return textLines;
+  return (
+    <View className="flex-row items-center gap-px">
+      <Icon icon={Plane} size={PLANE_SIZE} color={color} fill={color} />
+      <View>{textLines}</View>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { defineMessages } from '../define-messages';
+
+export const calendar = defineMessages({
+  en: {
+    chooseMonth: 'Choose a month',
+    titleLabel: '{{month}}, choose a month',
+    currentMonth: 'Go to This Month',
+    previousMonth: 'Previous month, {{month}}',
+    nextMonth: 'Next month, {{month}}',
+    switchMode: {
+      paged: 'Switch to horizontal swipe',
+      vertical: 'Switch to vertical scroll',
+    },
+    year: 'Year',
+    today: 'today',
+    hasNote: 'has a note',
+    tripCount_one: '{{count, number}} trip',
+    tripCount_other: '{{count, number}} trips',
+    hiddenTrips_one: '{{count, number}} more trip on {{date}}',
+    hiddenTrips_other: '{{count, number}} more trips on {{date}}',
+    flownOver: 'Flown over {{name}}',
+    openTrip: 'Open trip: {{title}}, {{subtitle}}',
+    quietTitle: 'A quiet month',
+    quietDescription: 'No trips this month',
+    findingTrips: 'Looking for trips…',
+    noTrips: 'No trips yet — take or import photos with location',
+  },
+  ja: {
+    chooseMonth: '年月を選択',
+    titleLabel: '{{month}}、年月を選択',
+    currentMonth: '今月に移動',
+    previousMonth: '前の月、{{month}}',
+    nextMonth: '次の月、{{month}}',
+    switchMode: {
+      paged: '横スワイプに切り替える',
+      vertical: '縦スクロールに切り替える',
+    },
+    year: '年',
+    today: '今日',
+    hasNote: 'メモあり',
+    tripCount_other: '旅{{count, number}}回',
+    hiddenTrips_other: '{{date}}の旅、ほか{{count, number}}件',
+    flownOver: '{{name}}の上空通過',
+    openTrip: '旅を開く：{{title}}、{{subtitle}}',
+    quietTitle: 'のんびり過ごした月',
+    quietDescription: 'この月の旅はありません',
+    findingTrips: '旅を探しています…',
+    noTrips:
+      '旅はまだありません。位置情報付きの写真を撮るか、読み込んでみましょう。',
+  },
+});
