@@ -8,7 +8,7 @@ export { ListSection } from './list-section';
 export { LoadingPlaceholder } from './loading-placeholder';
 export { ModalSheet } from './modal-sheet';
 export { ProgressBar } from './progress-bar';
-export { Screen, ThemeColorContext } from './screen';
+export { Screen, ThemeBackground, ThemeColorContext } from './screen';
 export { ScreenHeader } from './screen-header';
 export { SearchField } from './search-field';
 export { SegmentedControl } from './segmented-control';

@@ -23,14 +23,15 @@ const MAX_FONT_SCALE = 1.5;
 /** White text has a contrast of 4.5:1 on a white photo from 55% black. */
 const SCRIM_COLORS = [
   `${COLORS.backdrop}00`,
-  `${COLORS.backdrop}24`,
+  `${COLORS.backdrop}0D`,
+  `${COLORS.backdrop}30`,
   `${COLORS.backdrop}8C`,
-  `${COLORS.backdrop}B8`,
+  `${COLORS.backdrop}AD`,
 ] as const;
-const SCRIM_LOCATIONS = [0, 0.2, 0.58, 1] as const;
+const SCRIM_LOCATIONS = [0, 0.14, 0.3, 0.66, 1] as const;
 
 const styles = StyleSheet.create({
-  scrim: { paddingHorizontal: 14, paddingBottom: 11, paddingTop: 44 },
+  scrim: { paddingHorizontal: 14, paddingBottom: 11, paddingTop: 52 },
   overflow: { position: 'absolute', overflow: 'hidden', pointerEvents: 'none' },
 });
 

@@ -68,7 +68,7 @@ export const DayCell = memo(function DayCell({
         weight={hasThumbnail || isToday ? 'bold' : 'regular'}
         color={hasThumbnail || isToday ? 'surface' : 'foreground-tertiary'}
         maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
-        className={`absolute left-[3px] top-0.5 min-w-5 rounded-full px-[3px] py-px ${isToday ? 'overflow-hidden bg-accent-strong text-center' : ''}`}
+        className={`absolute min-w-5 rounded-full px-[3px] py-px text-center ${showsPhotos ? 'left-[3px] top-0.5' : 'top-1 self-center'} ${isToday ? 'overflow-hidden bg-accent-strong' : ''}`}
       >
         {dayOfMonth}
       </Text>

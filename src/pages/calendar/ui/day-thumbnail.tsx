@@ -45,7 +45,8 @@ export const DayThumbnail = memo(function DayThumbnail({
 
   return (
     <View
-      className="overflow-hidden rounded-[9px] bg-separator-strong"
+      // Both photos are translucent during a crossfade; a mid gray keeps the brightness steady.
+      className={`overflow-hidden rounded-[9px] ${tickCount === 0 ? 'bg-separator-strong' : 'bg-foreground-tertiary'}`}
       style={{ height }}
     >
       {/* expo-image keeps the previous photo until the next one has loaded. */}

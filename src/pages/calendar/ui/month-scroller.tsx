@@ -2,7 +2,6 @@ import { useMemo } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SHADOWS } from '@/shared/config';
 import { useLocale } from '@/shared/i18n';
 import { useTabBarInset } from '@/shared/ui';
 
@@ -11,8 +10,8 @@ import { useCalendar } from '../model/calendar-context';
 import { getMonthHeight } from '../model/month-metrics';
 import type { MonthSelectionProps, YearMonth } from '../model/year-month';
 import { getInertProps } from './inert-props';
-import { MonthTitle } from './month-title';
 import { MonthView } from './month-view';
+import { PinnedTitle } from './pinned-title';
 import { useAnchoredScroll, type MonthFrame } from './use-anchored-scroll';
 
 function useMonthFrames(months: readonly YearMonth[]): MonthFrame[] {
@@ -85,14 +84,7 @@ export function MonthScroller({
           </View>
         ))}
       </ScrollView>
-      {isTitlePinned && (
-        <View
-          className="absolute left-4 top-2 max-w-[70%] rounded-full border border-separator bg-surface pl-4 pr-3"
-          style={{ boxShadow: SHADOWS.floating }}
-        >
-          <MonthTitle month={firstMonth} size="subheading" />
-        </View>
-      )}
+      {isTitlePinned && <PinnedTitle month={firstMonth} />}
     </View>
   );
 }

@@ -5,7 +5,7 @@ import type { Trip } from '@/entities/trip';
 import { useIsAnimationEnabled } from '@/shared/ui';
 
 import { AnimationContext, useCalendar } from '../model/calendar-context';
-import { SECTION_GAP, TITLE_HEIGHT } from '../model/month-metrics';
+import { SECTION_GAP } from '../model/month-metrics';
 import type { YearMonth } from '../model/year-month';
 import { MonthBanner } from './month-banner';
 import { MonthGrid } from './month-grid';
@@ -39,12 +39,7 @@ const MonthContent = memo(function MonthContent({
   const trips = tripsByMonth.get(month) ?? NO_TRIPS;
   return (
     <View testID="month" className="items-center">
-      <View
-        className="z-10 pr-12 pt-2"
-        style={{ width: metrics.contentWidth, height: TITLE_HEIGHT }}
-      >
-        <MonthTitle month={month} size="title" />
-      </View>
+      <MonthTitle month={month} />
       {metrics.showsBanner && (
         <View
           style={{

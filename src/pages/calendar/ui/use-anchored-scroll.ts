@@ -52,9 +52,7 @@ export function useAnchoredScroll({
       firstMonth: firstFrame.month,
       lastMonth:
         frames[findFrameIndex(frames, scrollTop + viewportHeight)].month,
-      isTitlePinned:
-        offset > (2 * TITLE_HEIGHT) / 3 &&
-        offset < firstFrame.height - TITLE_HEIGHT,
+      isTitlePinned: offset > 1 && offset < firstFrame.height - TITLE_HEIGHT,
     };
   }
 
