@@ -90,7 +90,9 @@ function createAsset(
     ...IMAGE_DIMENSIONS[imageName],
     mediaSubtype: 'photo',
     isFavorite:
-      photoIndex === 0 && hashToFraction(`${assetId}/favorite`) < FAVORITE_RATE,
+      photoIndex === 0 &&
+      imageName === stop.imageSelectors[0] &&
+      hashToFraction(`${assetId}/favorite`) < FAVORITE_RATE,
     isHidden: false,
     ...stop.overrides,
   };
