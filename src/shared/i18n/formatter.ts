@@ -32,12 +32,23 @@ const DATE_STYLES = {
 type DateStyle = keyof typeof DATE_STYLES;
 
 const REFERENCE_SUNDAY = '2023-01-01';
+const METRIC_UNITS = [
+  { symbol: 'm', meters: 1 },
+  { symbol: 'km', meters: 1000 },
+];
+const IMPERIAL_UNITS = [
+  { symbol: 'ft', meters: METERS_PER_FOOT },
+  { symbol: 'mi', meters: METERS_PER_MILE },
+];
 
 export type Formatter = ReturnType<typeof createFormatter>;
 
 /** Formats in `language`, with the field order, clock and units of the phone's region. */
 export function createFormatter(language: Language, locale: DeviceLocale) {
   const tag = resolveFormatTag(language, locale);
+  const [shortUnit, distanceUnit] = locale.usesMetricUnits
+    ? METRIC_UNITS
+    : IMPERIAL_UNITS;
   const createDateFormat = (options: Intl.DateTimeFormatOptions) =>
     new Intl.DateTimeFormat(tag, {
       timeZone: 'UTC',
@@ -92,11 +103,8 @@ export function createFormatter(language: Language, locale: DeviceLocale) {
 
   /** Meters or feet. */
   function formatAltitude(meters: number): string {
-    const [unitMeters, unit] = locale.usesMetricUnits
-      ? [1, 'm']
-      : [METERS_PER_FOOT, 'ft'];
     // Adding 0 turns -0 into 0.
-    return `${numberFormat.format(Math.round(meters / unitMeters) + 0)} ${unit}`;
+    return `${numberFormat.format(Math.round(meters / shortUnit.meters) + 0)} ${shortUnit.symbol}`;
   }
 
   return {
@@ -116,13 +124,10 @@ export function createFormatter(language: Language, locale: DeviceLocale) {
         ...DATE_STYLES.monthDay,
         ...timeOptions,
       }),
-    formatDistance(meters: number): string {
-      const [unitMeters, unit, minMeters] = locale.usesMetricUnits
-        ? [1000, 'km', 1000]
-        : [METERS_PER_MILE, 'mi', 1000 * METERS_PER_FOOT];
-      return meters < minMeters
+    formatDistance: (meters: number) =>
+      meters < 1000 * shortUnit.meters
         ? formatAltitude(meters)
-        : `${numberFormat.format(meters / unitMeters)} ${unit}`;
-    },
+        : `${numberFormat.format(meters / distanceUnit.meters)} ${distanceUnit.symbol}`,
+    distanceUnit,
   };
 }

@@ -31,7 +31,7 @@ export type StackRoutes = {
   /** `areaCode` is a country code or a region code. */
   PlaceVisits: { areaCode: string } | { cityId: number };
   SkipPlaces: undefined;
-  SkipPlaceEditor: { type: 'point' | 'region' } | { skipPlaceId: string };
+  SkipPlaceEditor: { type: 'point' | 'region'; skipPlaceId?: string };
   HomeRegion: undefined;
   Credits: undefined;
 };

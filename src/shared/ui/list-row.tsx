@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from './icon';
+import { SelectionMark } from './selection-mark';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -12,7 +13,7 @@ interface ListRowProps {
   label: string;
   description?: string;
   value?: string;
-  /** Replaces the chevron of a pressable row. */
+  /** Replaces the chevron or selection mark of a pressable row. */
   trailing?: ReactNode;
   role?: 'button' | 'radio' | 'checkbox';
   isChecked?: boolean;
@@ -33,6 +34,12 @@ export function ListRow({
   isDisabled,
   onPress,
 }: ListRowProps) {
+  const indicator =
+    isChecked === undefined ? (
+      <Icon icon={ChevronRight} size={18} color="foreground-tertiary" />
+    ) : (
+      <SelectionMark isChecked={isChecked} />
+    );
   const content = (
     <>
       {icon && <Icon icon={icon} />}
@@ -49,11 +56,7 @@ export function ListRow({
           {value}
         </Text>
       )}
-      {trailing === undefined && onPress ? (
-        <Icon icon={ChevronRight} size={18} color="foreground-tertiary" />
-      ) : (
-        trailing
-      )}
+      {trailing === undefined && onPress ? indicator : trailing}
     </>
   );
   return onPress ? (

@@ -13,6 +13,8 @@ const deviceStateSchema = z.looseObject({
   isOnboardingComplete: z.boolean().catch(false),
   /** Keys of the suggested Places to Skip that the user has already answered. */
   answeredSuggestionKeys: z.array(z.string()).catch([]),
+  /** The photo count when the library last had no suggestion to offer. */
+  analyzedPhotoCount: z.number().catch(0),
   /** Newest first. */
   searchHistory: z
     .array(z.object({ query: z.string(), searchedAtMs: z.number() }))

@@ -1,9 +1,39 @@
-import { Screen, ScreenHeader } from '@/shared/ui';
+import { useState } from 'react';
+
+import { useDeviceStateStore } from '@/entities/device-state';
+import { Screen, useSaveErrorHandler } from '@/shared/ui';
+
+import { AccessStep } from './access-step';
+import { HomeStep } from './home-step';
+import { SkipPlacesStep } from './skip-places-step';
+import { StepHeader } from './step-header';
+
+const STEPS = [AccessStep, HomeStep, SkipPlacesStep];
 
 export function OnboardingPage() {
+  const [stepIndex, setStepIndex] = useState(0);
+  const updateDeviceState = useDeviceStateStore(
+    (state) => state.updateDeviceState
+  );
+  const handleSaveError = useSaveErrorHandler();
+  const Step = STEPS[stepIndex];
+  const isLastStep = stepIndex === STEPS.length - 1;
+  const completeOnboarding = () =>
+    updateDeviceState({ isOnboardingComplete: true }).catch(handleSaveError);
+
   return (
     <Screen>
-      <ScreenHeader title="Onboarding" />
+      <StepHeader
+        stepIndex={stepIndex}
+        stepCount={STEPS.length}
+        onBack={() => setStepIndex(stepIndex - 1)}
+        onSkip={isLastStep ? completeOnboarding : undefined}
+      />
+      <Step
+        onComplete={
+          isLastStep ? completeOnboarding : () => setStepIndex(stepIndex + 1)
+        }
+      />
     </Screen>
   );
 }

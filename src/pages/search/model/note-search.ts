@@ -1,7 +1,6 @@
 import type { Note } from '@/entities/note/index.domain';
 import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
-
-import { toSearchKey } from './text-match';
+import { toSearchKey } from '@/shared/lib/text';
 
 export interface NoteEntry {
   note: Note;

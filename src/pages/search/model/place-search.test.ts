@@ -1,8 +1,8 @@
 import { loadBundledRegionIndex } from '@/entities/region/index.domain';
 import { runToCompletion } from '@/shared/lib/task';
+import { findBestMatches, toSearchKey } from '@/shared/lib/text';
 
-import { createPlaceEntries, searchPlaces } from './place-search';
-import { toSearchKey } from './text-match';
+import { createPlaceEntries } from './place-search';
 
 const regionIndex = loadBundledRegionIndex();
 const rows = [
@@ -25,13 +25,13 @@ it.each([
   '京都',
   ' kyo ',
 ])('puts Kyoto first for %j although Tokyo has more photos', (query) => {
-  expect(searchPlaces(entries, toSearchKey(query))[0].place.name.en).toBe(
+  expect(findBestMatches(entries, toSearchKey(query))[0].place.name.en).toBe(
     'Kyoto'
   );
 });
 
 it('adds up the photos of a country across its regions', () => {
-  expect(searchPlaces(entries, toSearchKey('フランス'))[0]).toMatchObject({
+  expect(findBestMatches(entries, toSearchKey('フランス'))[0]).toMatchObject({
     placeId: { areaCode: 'FR' },
     photoCount: 47,
     coverAssetId: 'cover-FR-IDF',
@@ -39,5 +39,5 @@ it('adds up the photos of a country across its regions', () => {
 });
 
 it('omits places without photos', () => {
-  expect(searchPlaces(entries, 'osaka')).toEqual([]);
+  expect(findBestMatches(entries, 'osaka')).toEqual([]);
 });

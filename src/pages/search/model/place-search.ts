@@ -2,10 +2,10 @@ import sortBy from 'lodash/sortBy';
 
 import type { NamedPlace, RegionIndex } from '@/entities/region/index.domain';
 import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
+import { toSearchKey } from '@/shared/lib/text';
 import type { StackRoutes } from '@/shared/navigation';
 
 import type { CityPhotoRow } from '../api/place-queries';
-import { toSearchKey } from './text-match';
 
 export type PlaceId = StackRoutes['PlaceVisits'];
 
@@ -24,7 +24,7 @@ export interface PlaceEntry {
 
 const ROWS_PER_STEP = 20;
 
-/** `rows` must be ordered by photo count, so that an area's cover is from its most photographed city. */
+/** Most photos first. `rows` must be in that order too, so that an area's cover is from its most photographed city. */
 export function* createPlaceEntries(
   rows: readonly CityPhotoRow[],
   regionIndex: RegionIndex
@@ -76,26 +76,5 @@ export function* createPlaceEntries(
     (start, end) => rows.slice(start, end).forEach(addRow),
     ROWS_PER_STEP
   );
-  return [...entries.values()];
-}
-
-/** Lower is better: the whole name, its start, the start of a word, any other part. */
-function rankMatch(searchKey: string, queryKey: string): number {
-  if (searchKey === queryKey) return 0;
-  if (searchKey.startsWith(queryKey)) return 1;
-  return searchKey.includes(` ${queryKey}`) ? 2 : 3;
-}
-
-export function searchPlaces(
-  entries: readonly PlaceEntry[],
-  queryKey: string
-): PlaceEntry[] {
-  return sortBy(
-    entries.filter((entry) =>
-      entry.searchKeys.some((key) => key.includes(queryKey))
-    ),
-    (entry) =>
-      Math.min(...entry.searchKeys.map((key) => rankMatch(key, queryKey))),
-    (entry) => -entry.photoCount
-  );
+  return sortBy([...entries.values()], (entry) => -entry.photoCount);
 }

@@ -1,6 +1,5 @@
 import type { DeviceState } from '@/entities/device-state/index.domain';
-
-import { toSearchKey } from './text-match';
+import { toSearchKey } from '@/shared/lib/text';
 
 type SearchHistory = DeviceState['searchHistory'];
 

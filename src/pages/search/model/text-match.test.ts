@@ -1,4 +1,6 @@
-import { splitAtMatch, toSearchKey } from './text-match';
+import { toSearchKey } from '@/shared/lib/text';
+
+import { splitAtMatch } from './text-match';
 
 it.each([
   ['ramen stall', 'RAMEN', 'ramen'],

@@ -1,14 +1,9 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { normalizeSearchText } from '@/shared/lib/text';
+import { normalizeSearchText, toSearchKey } from '@/shared/lib/text';
 
 /** Graphemes kept before a match, so that the match is on the first line. */
 const MAX_LEADING_GRAPHEME_COUNT = 18;
-
-/** The form in which queries and texts are compared. Any run of white space equals one space. */
-export function toSearchKey(text: string): string {
-  return normalizeSearchText(text).replace(/\s+/g, ' ').trim();
-}
 
 /** Splits `text` around its first match of `queryKey`, at grapheme boundaries. Null without a match. */
 export function splitAtMatch(

@@ -2,6 +2,7 @@ import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { toSearchKey } from '@/shared/lib/text';
 import {
   LoadingPlaceholder,
   Screen,
@@ -10,7 +11,6 @@ import {
   useTabBarInset,
 } from '@/shared/ui';
 
-import { toSearchKey } from '../model/text-match';
 import { useSearchHistory } from '../model/use-search-history';
 import { useNoteEntries, usePlaceEntries } from '../model/use-search-index';
 import { SearchResults } from './search-results';

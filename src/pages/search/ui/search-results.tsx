@@ -3,11 +3,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { findBestMatches, toSearchKey } from '@/shared/lib/text';
 import { StatusMessage } from '@/shared/ui';
 
 import { searchNotes, type NoteEntry } from '../model/note-search';
-import { searchPlaces, type PlaceEntry } from '../model/place-search';
-import { toSearchKey } from '../model/text-match';
+import type { PlaceEntry } from '../model/place-search';
 import { useSearchHistory } from '../model/use-search-history';
 import { NoteResult } from './note-result';
 import { PlaceResult } from './place-result';
@@ -30,7 +30,7 @@ export const SearchResults = memo(function SearchResults({
   const { t } = useTranslation('search');
   const { saveQuery } = useSearchHistory();
   const queryKey = toSearchKey(query);
-  const places = searchPlaces(placeEntries, queryKey);
+  const places = findBestMatches(placeEntries, queryKey);
   const dayNotes = searchNotes(dayEntries, queryKey);
   const photoNotes = searchNotes(photoEntries, queryKey);
   const rowProps = {

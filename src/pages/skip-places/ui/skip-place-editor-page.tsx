@@ -1,9 +1,60 @@
-import { Screen, ScreenHeader } from '@/shared/ui';
+import { useEffect, useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView } from 'react-native';
 
-export function SkipPlaceEditorPage() {
+import { useSkipPlaceStore } from '@/entities/skip-place';
+import type { StackScreenProps } from '@/shared/navigation';
+import { Screen, ScreenHeader, useSaveErrorHandler } from '@/shared/ui';
+
+import { usePlaceForm } from '../model/use-place-form';
+import { DiscardChangesSheet } from './discard-changes-sheet';
+import { PointEditor } from './point-editor';
+import { RegionEditor } from './region-editor';
+
+export function SkipPlaceEditorPage({
+  navigation,
+  route: { params },
+}: StackScreenProps<'SkipPlaceEditor'>) {
+  const { type, skipPlaceId } = params;
+  const { t } = useTranslation('places');
+  const { skipPlaces, addSkipPlace, updateSkipPlace } = useSkipPlaceStore(
+    (state) => state
+  );
+  const form = usePlaceForm(
+    skipPlaces.find(({ id }) => id === skipPlaceId) ?? { type }
+  );
+  const handleSaveError = useSaveErrorHandler();
+  const [isSaved, setIsSaved] = useState(false);
+  const Editor = type === 'point' ? PointEditor : RegionEditor;
+
+  // Leaving after the render lets DiscardChangesSheet see that nothing is unsaved.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
+
+  const submitForm = form.handleSubmit((fields) =>
+    (skipPlaceId === undefined
+      ? addSkipPlace(fields)
+      : updateSkipPlace(skipPlaceId, fields)
+    ).then(() => setIsSaved(true), handleSaveError)
+  );
+
   return (
     <Screen>
-      <ScreenHeader title="SkipPlaceEditor" />
+      <ScreenHeader
+        title={t(skipPlaceId === undefined ? 'add' : 'edit')}
+        subtitle={t(`editorHints.${type}`)}
+        onBack={navigation.goBack}
+      />
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <FormProvider {...form}>
+          <Editor onSubmit={submitForm} />
+        </FormProvider>
+      </KeyboardAvoidingView>
+      <DiscardChangesSheet
+        hasUnsavedChanges={form.formState.isDirty && !isSaved}
+      />
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 export { calendar } from './calendar';
 export { common } from './common';
 export { library } from './library';
+export { onboarding } from './onboarding';
+export { places } from './places';
 export { search } from './search';
 export { settings } from './settings';
 export { sync } from './sync';

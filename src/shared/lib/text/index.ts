@@ -1,2 +1,3 @@
 export * from './parse-json';
 export * from './search-text';
+export * from './search-ranking';

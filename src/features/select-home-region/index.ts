@@ -1,0 +1,1 @@
+export { HomePicker } from './ui/home-picker';

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePhotoQuery } from '@/entities/photo';
+import { usePreferenceStore, type Home } from '@/entities/preference';
+import { useRegionIndex } from '@/entities/region';
+import { useIsScanPending } from '@/features/scan-library';
+import { HomePicker } from '@/features/select-home-region';
+import { suggestHome } from '@/features/suggest-skip-places';
+import { useLocale } from '@/shared/i18n';
+import { Button, ScreenFooter, useSaveErrorHandler } from '@/shared/ui';
+
+import { StepTitle } from './step-title';
+
+/** The home stored by another phone; else that of the photos scanned so far; else the phone's region. */
+function usePreselectedHome(): { home: Home; isPending: boolean } {
+  const { homeCountry, homeRegion } = usePreferenceStore(
+    (state) => state.preferences
+  );
+  const localeCountry = useRegionIndex().getCountry(
+    useLocale().countryCode ?? ''
+  );
+  const isScanPending = useIsScanPending();
+  const { data: photoHome, isFetching } = usePhotoQuery(
+    ['suggestedHome'],
+    async (repository) => suggestHome(await repository.listLocatedPhotos())
+  );
+
+  if (homeCountry !== null)
+    return { home: { homeCountry, homeRegion }, isPending: false };
+  if (photoHome) return { home: photoHome, isPending: false };
+  return {
+    home: { homeCountry: localeCountry?.code ?? null, homeRegion: null },
+    isPending: isScanPending || isFetching,
+  };
+}
+
+export function HomeStep({ onComplete }: { onComplete(): void }) {
+  const { t } = useTranslation(['onboarding', 'places']);
+  const { applySuggestedHome, updatePreferences } = usePreferenceStore(
+    (state) => state
+  );
+  const handleSaveError = useSaveErrorHandler();
+  const preselection = usePreselectedHome();
+  const [chosenHome, setChosenHome] = useState<Home>();
+  const home = chosenHome ?? preselection.home;
+  const saveHome = chosenHome ? updatePreferences : applySuggestedHome;
+
+  return (
+    <>
+      <StepTitle title={t('home.title')} hint={t('places:homeHint')} />
+      <HomePicker home={home} onChange={setChosenHome} />
+      <ScreenFooter>
+        <Button
+          label={t('continue')}
+          isDisabled={home.homeCountry === null}
+          isBusy={!chosenHome && preselection.isPending}
+          onPress={() => saveHome(home).then(onComplete, handleSaveError)}
+        />
+      </ScreenFooter>
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import {
+  usePreventRemove,
+  type NavigationAction,
+} from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { useStackNavigation } from '@/shared/navigation';
+import { Button, ModalSheet } from '@/shared/ui';
+
+/** Asks before the screen is left while `hasUnsavedChanges`. */
+export function DiscardChangesSheet({
+  hasUnsavedChanges,
+}: {
+  hasUnsavedChanges: boolean;
+}) {
+  const { t } = useTranslation('places');
+  const navigation = useStackNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null
+  );
+  const closeSheet = () => setBlockedAction(null);
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  return (
+    <ModalSheet
+      isOpen={blockedAction !== null}
+      onClose={closeSheet}
+      title={t('discard.title')}
+    >
+      <View className="gap-2">
+        <Button
+          label={t('discard.confirm')}
+          variant="destructive"
+          onPress={() => blockedAction && navigation.dispatch(blockedAction)}
+        />
+        <Button label={t('discard.cancel')} onPress={closeSheet} />
+      </View>
+    </ModalSheet>
+  );
+}
