@@ -55,7 +55,7 @@ export const MAP_COLORS = {
 } as const;
 
 /** Opacity of a place's color on a map. */
-export const MAP_AREA_OPACITIES = { regular: 0.42, faint: 0.13, card: 0.28 };
+export const MAP_AREA_OPACITIES = { regular: 0.38, faint: 0.13, card: 0.28 };
 
 export const RADII = { control: 12, container: 16, modal: 24, full: 999 };
 

@@ -83,6 +83,7 @@ export function DraggablePin({ camera, size, pin, onDrop }: DraggablePinProps) {
             role="img"
             aria-label={accessibilityLabel}
             collapsable={false}
+            className="pointer-events-auto web:cursor-grab"
           >
             <PinIcon />
           </View>

@@ -30,12 +30,10 @@ const PlaceLabel = memo(function PlaceLabel({
       <Text
         size={kind === 'city' ? 'extra-small' : 'small'}
         weight={kind === 'city' ? 'medium' : 'semibold'}
-        color={
-          kind === 'country' ? 'foreground-tertiary' : 'foreground-secondary'
-        }
+        color="foreground-secondary"
         allowFontScaling={false}
         numberOfLines={1}
-        className="h-4"
+        className={kind === 'country' ? 'tracking-[0.6px]' : 'h-4'}
       >
         {text}
       </Text>

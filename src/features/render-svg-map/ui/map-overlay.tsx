@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { WorldPoint } from '@/shared/lib/geo';
@@ -20,7 +20,8 @@ export const overlayStyles = StyleSheet.create({
     height: HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    pointerEvents: 'box-none',
+    // In a browser Reanimated inlines the style, where 'box-none' is not valid CSS. Touchable children opt back in.
+    pointerEvents: Platform.OS === 'web' ? 'none' : 'box-none',
   },
 });
 

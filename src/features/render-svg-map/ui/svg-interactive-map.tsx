@@ -118,6 +118,7 @@ export function SvgInteractiveMap({
             <MapOverlay key={marker.id} {...view} {...projectPoint(marker)}>
               <Touchable
                 testID="map-marker"
+                className="pointer-events-auto"
                 aria-label={marker.accessibilityLabel}
                 onPress={() => isPanRelease() || marker.onPress()}
               >
