@@ -5,6 +5,7 @@ import { MAX_GAP_MS } from './grouping';
 import type { PhotoGroup } from './types';
 
 const BORDER_RUN_RADIUS_KM = 2;
+const RUNS_PER_STEP = 2000;
 
 function isContinuous(earlier: PhotoGroup, later: PhotoGroup): boolean {
   const lastPhoto = earlier.photos[earlier.photos.length - 1];
@@ -38,7 +39,8 @@ export function* mergeBorderRuns(
   runs: readonly PhotoGroup[]
 ): SlicedTask<PhotoGroup[]> {
   const groups: PhotoGroup[] = [];
-  for (const run of runs) {
+  for (const [index, run] of runs.entries()) {
+    if (index % RUNS_PER_STEP === 0) yield;
     const before = groups.at(-2);
     const middle = groups[groups.length - 1];
     if (

@@ -7,6 +7,7 @@ import {
   HIGH_ALTITUDE_M,
   MAX_FLIGHT_SPEED_KMH,
 } from './airborne-candidates';
+import { createCityElevationCheck } from './city-elevation';
 import {
   createTrackSearch,
   type OpenTrackCursor,
@@ -20,8 +21,6 @@ const NEIGHBOR_RADIUS_KM = 50;
 const MAX_NEIGHBOR_SPEED_KMH = 100;
 const HIGH_NEIGHBOR_ALTITUDE_M = 2000;
 const MAX_GROUND_ALTITUDE_M = 7000;
-const CITY_RADIUS_KM = 30;
-const CITY_ELEVATION_TOLERANCE_M = 500;
 const MAX_GROUND_SPEED_KMH = 450;
 
 const DIRECTIONS: readonly SearchDirection[] = [-1, 1];
@@ -83,16 +82,7 @@ export function createGroundEvidenceCheck(
     MIN_NEIGHBOR_INTERVAL_MS,
     MAX_NEIGHBOR_INTERVAL_MS
   );
-
-  function isAtCityElevation({ lat, lon }: LocatedPhoto, altitude: number) {
-    return regionIndex
-      .findCitiesWithin(lat, lon, CITY_RADIUS_KM)
-      .some(
-        ({ elevationM }) =>
-          elevationM !== null &&
-          Math.abs(altitude - elevationM) <= CITY_ELEVATION_TOLERANCE_M
-      );
-  }
+  const isAtCityElevation = createCityElevationCheck(regionIndex);
 
   return function hasGroundEvidence({ photoIndex, maxLegSpeedKmh }) {
     const photo = photos[photoIndex];

@@ -1,6 +1,3 @@
-import sortedIndexBy from 'lodash/sortedIndexBy';
-import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
-
 import type { LocatedPhoto } from '@/entities/photo/index.domain';
 import { getSeparationKm } from '@/shared/lib/geo';
 
@@ -23,6 +20,7 @@ type TrackPredicate = (bounds: TrackBounds) => boolean;
 /** Advances to the next photo that satisfies `predicate`. Returns null when none is left. */
 export type TrackCursor = (predicate: TrackPredicate) => TrackBounds | null;
 
+/** Origins must come in capture order. */
 export type OpenTrackCursor = (
   origin: LocatedPhoto,
   direction: SearchDirection
@@ -33,10 +31,6 @@ interface Block {
   center: LocatedPhoto;
   radiusKm: number;
   maxAltitudeM: number;
-}
-
-function getTakenAtMs(photo: Pick<LocatedPhoto, 'takenAtMs'>): number {
-  return photo.takenAtMs;
 }
 
 /**
@@ -78,15 +72,22 @@ export function createTrackSearch(
     return block;
   }
 
+  let earlierIndex = -1;
+  let laterIndex = 0;
+
   return function openCursor(origin, direction) {
-    const limit = { takenAtMs: origin.takenAtMs + direction * minIntervalMs };
-    let index =
-      direction > 0
-        ? sortedIndexBy(photos, limit, getTakenAtMs)
-        : sortedLastIndexBy(photos, limit, getTakenAtMs) - 1;
+    const { takenAtMs } = origin;
+    while (photos[earlierIndex + 1].takenAtMs <= takenAtMs - minIntervalMs)
+      earlierIndex++;
+    while (
+      laterIndex <= lastIndex &&
+      photos[laterIndex].takenAtMs < takenAtMs + minIntervalMs
+    )
+      laterIndex++;
+    let index = direction > 0 ? laterIndex : earlierIndex;
 
     function getIntervalMs(photoIndex: number): number {
-      return (photos[photoIndex].takenAtMs - origin.takenAtMs) * direction;
+      return (photos[photoIndex].takenAtMs - takenAtMs) * direction;
     }
 
     return function findNext(predicate) {

@@ -31,6 +31,8 @@ const AWAY_SHARE_PER_RETURN = 0.025;
 const MAX_AWAY_SHARE = 0.55;
 /** Photo days elsewhere that are at most this far apart are one absence. */
 const MAX_TRAVEL_GAP_DAYS = 3;
+/** An absence of at most this span may be a daily commute. */
+const WORKWEEK_DAYS = 5;
 /** The user has no fixed home when homes explain at most this share of the weeks with photos. */
 const MIN_SETTLED_SHARE = 1 / 3;
 /** The same holds when the unexplained weeks are continuous travel, with this many photo days each. */
@@ -54,8 +56,11 @@ function isMostlyPresent(period: number[], allDays: number[]): boolean {
       gap.lastDay - gap.firstDay + 1 >= MAX_TRAVEL_GAP_DAYS ||
       sliceDays(period, gap).length > 0
   );
+  const longAbsences = absences.filter(
+    (absence) => getSpanDays(absence) > WORKWEEK_DAYS
+  );
   return (
-    sumBy(absences, getSpanDays) / getSpanDays(period) <=
+    sumBy(longAbsences, getSpanDays) / getSpanDays(period) <=
     Math.min(
       BASE_AWAY_SHARE + absences.length * AWAY_SHARE_PER_RETURN,
       MAX_AWAY_SHARE
