@@ -31,18 +31,32 @@ function formatTrip(trip: DetectedTrip, regionIndex: RegionIndex) {
   };
 }
 
+/** Returns the eligible photos in detection order, and the number of other assets by reason. */
+export function locateAssets(
+  assets: Scenario['assets'],
+  regionIndex: RegionIndex
+) {
+  const results = assets.map((asset) => locateAsset(asset, regionIndex));
+  return {
+    photos: results
+      .filter((result) => typeof result !== 'string')
+      .sort(comparePhotos),
+    exclusionCounts: countBy(
+      results.filter((result) => typeof result === 'string')
+    ),
+  };
+}
+
 /** Runs the app's scan and detection. `output` has the shape of a scenario's `expected`. */
 export function runScenario(
   scenario: Omit<Scenario, 'unreadablePaths'>,
   regionIndex: RegionIndex,
   { applySuggestedSkipPlaces = false } = {}
 ) {
-  const results = scenario.assets.map((asset) =>
-    locateAsset(asset, regionIndex)
+  const { photos, exclusionCounts } = locateAssets(
+    scenario.assets,
+    regionIndex
   );
-  const photos = results
-    .filter((result) => typeof result !== 'string')
-    .sort(comparePhotos);
   const home = scenario.home ??
     suggestHome(photos) ?? { homeCountry: null, homeRegion: null };
   const suggestions = applySuggestedSkipPlaces
@@ -60,9 +74,7 @@ export function runScenario(
   return {
     home,
     suggestions,
-    exclusionCounts: countBy(
-      results.filter((result) => typeof result === 'string')
-    ),
+    exclusionCounts,
     output: {
       trips: trips.map((trip) => formatTrip(trip, regionIndex)),
       localDates: Object.fromEntries(

@@ -20,6 +20,14 @@ export interface Scenario {
 const optionalNumber = z.number().nullable().default(null);
 const optionalDate = z.iso.date().nullable().default(null);
 
+/** Reads ISO 8601 with a complete date. A time without an offset is UTC. */
+function parseUtcTime(text: string): number | null {
+  const timeMs = toDate(text, { timeZone: 'Z' }).getTime();
+  return /^\d{4}-?\d\d-?\d\d(?:$|[T ])/.test(text) && !Number.isNaN(timeMs)
+    ? timeMs
+    : null;
+}
+
 /** Only the types are checked. The app's own rules exclude an invalid time or location. */
 const photoSchema = z
   .object({
@@ -33,24 +41,19 @@ const photoSchema = z
       .nullish(),
     isHidden: z.boolean().nullish(),
   })
-  .transform((photo): LibraryAsset => {
-    const takenAtMs = toDate(photo.takenAtUtc ?? '', {
-      timeZone: 'Z',
-    }).getTime();
-    return {
-      assetId: photo.assetId,
-      modifiedAtMs: 0,
-      takenAtMs: Number.isNaN(takenAtMs) ? null : takenAtMs,
-      lat: photo.lat,
-      lon: photo.lon,
-      altitude: photo.altitude,
-      width: 0,
-      height: 0,
-      mediaSubtype: photo.mediaSubtype ?? 'photo',
-      isFavorite: false,
-      isHidden: photo.isHidden ?? false,
-    };
-  });
+  .transform((photo): LibraryAsset => ({
+    assetId: photo.assetId,
+    modifiedAtMs: 0,
+    takenAtMs: parseUtcTime(photo.takenAtUtc ?? ''),
+    lat: photo.lat,
+    lon: photo.lon,
+    altitude: photo.altitude,
+    width: 0,
+    height: 0,
+    mediaSubtype: photo.mediaSubtype ?? 'photo',
+    isFavorite: false,
+    isHidden: photo.isHidden ?? false,
+  }));
 
 const photosSchema = z.array(photoSchema).superRefine((photos, context) => {
   const assetIds = new Set<string>();
