@@ -9,7 +9,6 @@ export { LoadingPlaceholder } from './loading-placeholder';
 export { ModalSheet } from './modal-sheet';
 export { ProgressBar } from './progress-bar';
 export { Screen, ThemeBackground, ThemeColorContext } from './screen';
-export { Screen, ThemeColorContext } from './screen';
 export { ScreenFooter } from './screen-footer';
 export { ScreenHeader } from './screen-header';
 export { SearchField } from './search-field';

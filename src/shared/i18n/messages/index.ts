@@ -1,11 +1,11 @@
 export { calendar } from './calendar';
 export { common } from './common';
 export { library } from './library';
+export { map } from './map';
 export { onboarding } from './onboarding';
 export { places } from './places';
+export { regionsMap } from './regions-map';
 export { search } from './search';
 export { settings } from './settings';
 export { sync } from './sync';
-export { map } from './map';
-export { regionsMap } from './regions-map';
 export { trips } from './trips';
