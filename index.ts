@@ -9,6 +9,7 @@ import * as mediaLibrary from 'expo-media-library';
 import * as network from 'expo-network';
 import { DeviceMotion } from 'expo-sensors';
 import * as sharing from 'expo-sharing';
+import * as splashScreen from 'expo-splash-screen';
 import * as sqlite from 'expo-sqlite';
 import { AppState, Platform } from 'react-native';
 
@@ -52,6 +53,7 @@ const adapters: Adapters = {
     localization,
     network,
     createUuid,
+    hideSplashScreen: splashScreen.hide,
   }),
   fileTransfer: createFileTransfer({ fileSystem, sharing, platform }),
   mapRenderer:
@@ -72,4 +74,5 @@ const adapters: Adapters = {
   syncStore: createSyncStore(cloudKitModule),
 };
 
+void splashScreen.preventAutoHideAsync();
 registerRootComponent(createApp(adapters));

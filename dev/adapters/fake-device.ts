@@ -34,6 +34,7 @@ export function createFakeDevice({
     appVersion: packageJson.version,
     getLocale: () => deviceLocale,
     createUuid: () => createUuid(),
+    hideSplashScreen() {},
     openSystemSettings,
     subscribeToAppState: (listener) =>
       foreground.subscribe((isForeground) => listener(isForeground)),

@@ -12,6 +12,7 @@ interface DeviceDependencies {
   localization: Pick<typeof Localization, 'getCalendars' | 'getLocales'>;
   network: Pick<typeof Network, 'addNetworkStateListener'>;
   createUuid(): string;
+  hideSplashScreen(): void;
 }
 
 function readLocale(
@@ -38,10 +39,12 @@ export function createDevice({
   localization,
   network,
   createUuid,
+  hideSplashScreen,
 }: DeviceDependencies): Device {
   return {
     appVersion,
     createUuid,
+    hideSplashScreen,
     getLocale: () => readLocale(localization),
     openSystemSettings: () => linking.openSettings(),
     subscribeToAppState(listener) {

@@ -26,13 +26,15 @@ export function createApp(adapters: Adapters): ComponentType {
 
     useEffect(() => {
       loading ??= loadServices(services);
-      loading.then(
-        () => setIsLoaded(true),
-        (error: unknown) => {
-          loading = null;
-          showBoundary(error);
-        }
-      );
+      loading
+        .then(
+          () => setIsLoaded(true),
+          (error: unknown) => {
+            loading = null;
+            showBoundary(error);
+          }
+        )
+        .finally(() => adapters.device.hideSplashScreen());
     }, [showBoundary]);
     useEffect(
       () => (isLoaded ? startServices(services) : undefined),

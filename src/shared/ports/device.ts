@@ -20,6 +20,8 @@ export interface Device {
   readonly appVersion: string;
   getLocale(): DeviceLocale;
   createUuid(): string;
+  /** Called when the first screen is ready. */
+  hideSplashScreen(): void;
   openSystemSettings(): Promise<void>;
   /** Reports moves between foreground and background. Returns the unsubscribe function. */
   subscribeToAppState(listener: (isForeground: boolean) => void): () => void;

@@ -1,10 +1,12 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Keyboard, View } from 'react-native';
 
 import { useLocale } from '@/shared/i18n';
 import { toSearchKey } from '@/shared/lib/text';
-import { ListRow, SearchField, Text } from '@/shared/ui';
+import { Icon, ListRow, SearchField, Text } from '@/shared/ui';
 
 import { createAreaOptions, type AreaOption } from '../model/area-options';
 import { useRegionIndex } from './region-index-context';
@@ -13,6 +15,8 @@ import { usePlaceLabels } from './use-place-labels';
 interface AreaPickerProps {
   /** A country code or a region code. */
   selectedCode: string | null;
+  /** Shows a country with regions as a step toward them, not as a choice. */
+  requiresRegion?: boolean;
   onSelect(code: string): void;
 }
 
@@ -21,7 +25,11 @@ function Divider() {
 }
 
 /** A searchable list of all countries, with the selected country and its regions first. Fills its parent. */
-export function AreaPicker({ selectedCode, onSelect }: AreaPickerProps) {
+export function AreaPicker({
+  selectedCode,
+  requiresRegion = false,
+  onSelect,
+}: AreaPickerProps) {
   const { t } = useTranslation('places');
   const { language } = useLocale();
   const { getAreaName } = usePlaceLabels();
@@ -82,6 +90,16 @@ export function AreaPicker({ selectedCode, onSelect }: AreaPickerProps) {
                   'countryCode' in area && queryKey !== ''
                     ? getAreaName(area.countryCode)
                     : undefined
+                }
+                trailing={
+                  requiresRegion && !regionIndex.getRegion(area.code) ? (
+                    <Icon
+                      icon={
+                        area.code === countryCode ? ChevronDown : ChevronRight
+                      }
+                      color="foreground-tertiary"
+                    />
+                  ) : undefined
                 }
                 isChecked={area.code === selectedCode}
                 onPress={() => selectArea(area)}

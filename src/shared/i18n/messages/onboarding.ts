@@ -8,8 +8,8 @@ export const onboarding = defineMessages({
     access: {
       title: 'Your trips are already in your photos',
       hint: 'Tabiobi turns when and where you took them into a travel calendar. It needs access to your library to begin.',
-      onDevice: 'Your photos are read only on this phone',
-      noUpload: 'They are never copied or uploaded',
+      onDevice: 'Everything happens on this phone',
+      noUpload: 'Your photos are never copied or uploaded',
       noTracking: 'No ads, no analytics, no account',
       continueWithout: 'Continue Without Photos',
     },
@@ -17,8 +17,8 @@ export const onboarding = defineMessages({
     skipPlaces: {
       title: 'Skip your everyday places',
       suggested: 'Found in your photos',
-      evidence_one: '{{count, number}} day with photos since {{month}}',
-      evidence_other: '{{count, number}} days with photos since {{month}}',
+      evidence_one: '{{count, number}} day since {{month}}',
+      evidence_other: '{{count, number}} days since {{month}}',
       changeLater: 'You can change these at any time in Settings.',
       noneFound: 'No everyday places found yet',
       noneFoundHint:

@@ -44,8 +44,7 @@ export const places = defineMessages({
     validFrom: 'From (optional)',
     validTo: 'Until (optional)',
     dateFormat: 'YYYY-MM-DD',
-    datesHint:
-      'Moved? Add dates, and visits before or after them count as trips.',
+    datesHint: 'Moved? Visits outside these dates count as trips.',
     errors: {
       labelTooLong: 'Use {{maxLength}} characters or fewer.',
       locationInvalid: 'Move the pin onto the map.',
