@@ -1,9 +1,21 @@
-import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import {
+  createStore,
+  del,
+  get,
+  promisifyRequest,
+  set,
+  setMany,
+} from 'idb-keyval';
 
 import type { KeyValueStorage } from '@/shared/ports';
 
+export interface BulkStorage extends KeyValueStorage {
+  /** Writes `entries` in one transaction. */
+  setItems(entries: [key: string, value: string][]): Promise<void>;
+}
+
 /** Uses IndexedDB because 10,000 notes exceed the localStorage quota. */
-export function createIndexedDbStorage(databaseName: string): KeyValueStorage {
+export function createIndexedDbStorage(databaseName: string): BulkStorage {
   const withStore = createStore(databaseName, 'entries');
   return {
     getItem: async (key) => (await get<string>(key, withStore)) ?? null,
@@ -20,6 +32,7 @@ export function createIndexedDbStorage(databaseName: string): KeyValueStorage {
         ]);
       }),
     setItem: (key, value) => set(key, value, withStore),
+    setItems: (entries) => setMany(entries, withStore),
     removeItem: (key) => del(key, withStore),
   };
 }

@@ -1,6 +1,5 @@
 import { systemClock } from '@/app/adapters/clock';
 import { svgMapRenderer } from '@/features/render-svg-map';
-import type { Adapters } from '@/shared/ports';
 
 import { browserFileTransfer } from '../adapters/browser-file-transfer';
 import { getBrowserLocale } from '../adapters/browser-locale';
@@ -77,7 +76,7 @@ export async function createPhone(parameters: UrlParameters) {
   });
   followSystemState(system, device, syncStore);
 
-  const adapters: Adapters = {
+  const adapters = {
     clock: systemClock,
     database: createWorkerDatabase(`${namespace}/sqlite/${source.libraryId}`),
     device,

@@ -7,13 +7,17 @@ import { createPreferenceStore } from '@/entities/preference/index.domain';
 import { createSkipPlaceStore } from '@/entities/skip-place/index.domain';
 import { getLocalDate } from '@/shared/lib/date';
 import { createRecordStore } from '@/shared/lib/record-store';
-import type { Adapters, LibraryAsset } from '@/shared/ports';
+import type { Adapters, KeyValueStorage, LibraryAsset } from '@/shared/ports';
 
+import type { BulkStorage } from '../adapters/indexed-db-storage';
+import { createMemoryStorage } from '../adapters/memory-storage';
 import type { LibrarySource } from './library-source';
 import type { NoteLiteral, PhoneSetup } from './types';
 
 const PRESET_KEY_PREFIX = 'preset-';
 const NOTE_BATCH_SIZE = 100;
+
+type PhoneAdapters = Adapters & { storage: BulkStorage };
 
 async function loadStores({ clock, device, photoLibrary, storage }: Adapters) {
   const recordStore = createRecordStore({
@@ -76,23 +80,28 @@ function getNoteTarget(
 
 /** A save takes time linear in the store's size, so each batch goes through a store that starts empty. */
 async function saveNotes(
-  adapters: Adapters,
+  adapters: PhoneAdapters,
   notes: NoteLiteral[],
   assets: LibraryAsset[]
 ) {
   const assetsById = keyBy(assets, 'assetId');
-  const storage = { ...adapters.storage, listEntries: async () => [] };
-  await Promise.all(
-    chunk(notes, NOTE_BATCH_SIZE).map(async (batch) => {
-      const { saveNote } = await loadStores({ ...adapters, storage });
-      for (const note of batch)
-        await saveNote(getNoteTarget(note, assetsById), note.text);
-    })
-  );
+  const entries = new Map<string, string>();
+  const storage: KeyValueStorage = {
+    ...createMemoryStorage(entries),
+    getItem: async (key) => entries.get(key) ?? adapters.storage.getItem(key),
+    listEntries: async () => [],
+  };
+  for (const batch of chunk(notes, NOTE_BATCH_SIZE)) {
+    const { saveNote } = await loadStores({ ...adapters, storage });
+    for (const note of batch) {
+      await saveNote(getNoteTarget(note, assetsById), note.text);
+    }
+  }
+  await adapters.storage.setItems([...entries]);
 }
 
 export async function applySetup(
-  adapters: Adapters,
+  adapters: PhoneAdapters,
   setup: PhoneSetup,
   assets: LibraryAsset[]
 ): Promise<void> {
@@ -101,7 +110,5 @@ export async function applySetup(
   if (setup.deviceState) await stores.updateDeviceState(setup.deviceState);
   for (const fields of setup.places ?? []) await stores.addSkipPlace(fields);
   if (setup.notes) await saveNotes(adapters, setup.notes, assets);
-  for (const [key, value] of Object.entries(setup.storage ?? {})) {
-    await adapters.storage.setItem(key, value);
-  }
+  await adapters.storage.setItems(Object.entries(setup.storage ?? {}));
 }

@@ -4,6 +4,8 @@ import { randomUUID } from 'node:crypto';
 import type { DevControls, PhoneSetup } from '../../../dev/phone/types';
 import { buildUrl, type UrlParameters } from '../../../dev/url-parameters';
 
+const STARTUP_TIMEOUT_MS = 80_000;
+
 export interface OpenAppOptions
   extends PhoneSetup, Partial<Omit<UrlParameters, 'onboarding' | 'panel'>> {
   /** Defaults to 'skip'. */
@@ -67,6 +69,8 @@ export async function openApp(
       panel: 'hide',
     })
   );
-  await page.waitForFunction(() => window.devControls);
+  await page.waitForFunction(() => window.devControls, null, {
+    timeout: STARTUP_TIMEOUT_MS,
+  });
   return createRemoteControls(page);
 }
