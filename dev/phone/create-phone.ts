@@ -95,7 +95,8 @@ export async function createPhone(parameters: UrlParameters) {
     await runOncePerVersion(`${namespace}/onboarding`, source.libraryId, () =>
       completeOnboarding(
         adapters,
-        setup?.places ? { ...source, skipPlaces: [] } : source
+        setup?.places ? { ...source, skipPlaces: [] } : source,
+        `${namespace}/preset-places`
       )
     );
   }

@@ -1,4 +1,5 @@
 import chunk from 'lodash/chunk';
+import isMatch from 'lodash/isMatch';
 import keyBy from 'lodash/keyBy';
 
 import { createDeviceStateStore } from '@/entities/device-state/index.domain';
@@ -12,9 +13,9 @@ import type { Adapters, KeyValueStorage, LibraryAsset } from '@/shared/ports';
 import type { BulkStorage } from '../adapters/indexed-db-storage';
 import { createMemoryStorage } from '../adapters/memory-storage';
 import type { LibrarySource } from './library-source';
+import { mergeLocalState, readLocalState } from './local-state';
 import type { NoteLiteral, PhoneSetup } from './types';
 
-const PRESET_KEY_PREFIX = 'preset-';
 const NOTE_BATCH_SIZE = 100;
 
 type PhoneAdapters = Adapters & { storage: BulkStorage };
@@ -41,18 +42,20 @@ async function loadStores({ clock, device, photoLibrary, storage }: Adapters) {
 /** Stores the answers that fit `source`, in place of those preset for another library. */
 export async function completeOnboarding(
   adapters: Adapters,
-  { libraryId, homeCountry, homeRegion, skipPlaces }: LibrarySource
+  { libraryId, homeCountry, homeRegion, skipPlaces }: LibrarySource,
+  stateKey: string
 ): Promise<void> {
   const stores = await loadStores(adapters);
   await stores.applySuggestedHome({ homeCountry, homeRegion });
-  for (const { id } of stores.skipPlaces) {
-    if (id.includes(PRESET_KEY_PREFIX)) await stores.deleteSkipPlace(id);
+  const previous = readLocalState<LibrarySource>(stateKey);
+  for (const place of stores.skipPlaces) {
+    if (previous.skipPlaces?.some((fields) => isMatch(place, fields))) {
+      await stores.deleteSkipPlace(place.id);
+    }
   }
+  mergeLocalState(stateKey, { skipPlaces });
   for (const [index, fields] of skipPlaces.entries()) {
-    await stores.addSuggestedSkipPlace(
-      fields,
-      `${PRESET_KEY_PREFIX}${libraryId}-${index}`
-    );
+    await stores.addSuggestedSkipPlace(fields, `${libraryId}-${index}`);
   }
   await stores.updateDeviceState({ isOnboardingComplete: true });
 }
