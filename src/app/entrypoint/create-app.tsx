@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ComponentType } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { loadBundledRegionIndex } from '@/entities/region';
 import type { Adapters } from '@/shared/ports';
@@ -51,7 +52,9 @@ export function createApp(adapters: Adapters): ComponentType {
           <StatusBar style="dark" />
           <ServiceProviders services={services}>
             <ErrorBoundary FallbackComponent={RecoveryScreen}>
-              <AppContent />
+              <KeyboardProvider>
+                <AppContent />
+              </KeyboardProvider>
             </ErrorBoundary>
             <ToastHost />
           </ServiceProviders>

@@ -9,6 +9,7 @@ import { PreferenceStoreContext } from '@/entities/preference';
 import { RegionIndexContext } from '@/entities/region';
 import { SkipPlaceStoreContext } from '@/entities/skip-place';
 import { TripRepositoryContext, TripStoreContext } from '@/entities/trip';
+import { NoteDraftStoreContext } from '@/features/edit-note';
 import { ScanStoreContext } from '@/features/scan-library';
 import { SyncStatusStoreContext } from '@/features/sync-records';
 import { RecordTransferContext } from '@/features/transfer-records';
@@ -39,6 +40,7 @@ export function ServiceProviders({
   return [
     createProvider(AdaptersContext, services.adapters),
     createProvider(DeviceStateStoreContext, services.deviceStateStore),
+    createProvider(NoteDraftStoreContext, services.noteDraftStore),
     createProvider(NoteStoreContext, services.noteStore),
     createProvider(PhotoRepositoryContext, services.photoRepository),
     createProvider(PreferenceStoreContext, services.preferenceStore),

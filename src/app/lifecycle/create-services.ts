@@ -11,6 +11,7 @@ import {
   createTripStore,
 } from '@/entities/trip/index.domain';
 import { createTripUpdater } from '@/features/detect-trips/index.domain';
+import { createNoteDraftStore } from '@/features/edit-note/index.domain';
 import { createScanStore } from '@/features/scan-library/index.domain';
 import { createSyncEngine } from '@/features/sync-records/index.domain';
 import { createRecordTransfer } from '@/features/transfer-records/index.domain';
@@ -85,6 +86,7 @@ export function createServices(adapters: Adapters, regionIndex: RegionIndex) {
   return {
     adapters,
     deviceStateStore: createDeviceStateStore(storage),
+    noteDraftStore: createNoteDraftStore(noteStore),
     noteStore,
     photoRepository,
     preferenceStore,

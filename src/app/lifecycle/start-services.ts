@@ -24,6 +24,7 @@ export function startServices(services: Services): () => void {
 
   const stopFunctions = [
     device.subscribeToAppState((isForeground) => {
+      void services.noteDraftStore.getState().saveDrafts();
       if (isForeground) void refreshLibrary();
     }),
     photoLibrary.subscribeToChanges(refreshLibrary),

@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 /** In graphemes. */
 export const MAX_NOTE_LENGTH = 200;
@@ -17,4 +17,9 @@ export function isWithinLengthLimit(text: string): boolean {
   return (
     text.length <= MAX_NOTE_LENGTH || countCharacters(text) <= MAX_NOTE_LENGTH
   );
+}
+
+/** The first `MAX_NOTE_LENGTH` graphemes of `text`. */
+export function truncateText(text: string): string {
+  return [...splitGraphemes(text)].slice(0, MAX_NOTE_LENGTH).join('');
 }

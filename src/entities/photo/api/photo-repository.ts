@@ -58,6 +58,15 @@ export function createPhotoRepository(database: SqlDatabase) {
       return findPhotos('asset_id', assetIds);
     },
 
+    /** The members of `assetIds` that are not cached. */
+    async listMissingAssetIds(assetIds: readonly string[]): Promise<string[]> {
+      const rows = await database.queryRows<[string]>(
+        `SELECT value FROM ${SQL_LIST} WHERE value NOT IN (SELECT asset_id FROM photo)`,
+        [JSON.stringify(assetIds)]
+      );
+      return rows.map((row) => row[0]);
+    },
+
     async findPhotosByTime(
       takenAtMsList: readonly number[]
     ): Promise<PhotoRef[]> {

@@ -1,0 +1,1 @@
+export { createNoteDraftStore } from './model/note-draft-store';

@@ -1,0 +1,68 @@
+import { defineMessages } from '../define-messages';
+
+export const photoDetail = defineMessages({
+  en: {
+    title: 'Photo',
+    imageLabel: 'Photo {{position, number}} of {{total, number}}',
+    counter: '{{position, number}} / {{total, number}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    place: '{{city}}, {{area}}',
+    overArea: 'Over {{area}}',
+    overSea: 'Over the sea',
+    latitude: 'Latitude',
+    longitude: 'Longitude',
+    altitude: 'Altitude',
+    north: '{{degrees}}° N',
+    south: '{{degrees}}° S',
+    east: '{{degrees}}° E',
+    west: '{{degrees}}° W',
+    noAltitude: 'Not recorded',
+    loadFailed: 'The full-size photo isn’t available right now.',
+    favorite: 'Favorite',
+    hide: 'Hide',
+    failed: {
+      favorite: 'Couldn’t update your favorites. Nothing was changed.',
+      hide: 'Couldn’t hide this photo. Nothing was changed.',
+      delete: 'Couldn’t delete this photo. Nothing was changed.',
+    },
+    confirmDelete: {
+      title: 'Delete this photo?',
+      description:
+        'It will also be deleted from your photo library. This can’t be undone.',
+      action: 'Delete Photo',
+    },
+  },
+  ja: {
+    title: '写真',
+    imageLabel: '{{total, number}}枚中{{position, number}}枚目の写真',
+    counter: '{{position, number}} / {{total, number}}',
+    previous: '前の写真',
+    next: '次の写真',
+    place: '{{area}} {{city}}',
+    overArea: '{{area}}の上空',
+    overSea: '海の上空',
+    latitude: '緯度',
+    longitude: '経度',
+    altitude: '高度',
+    north: '北緯{{degrees}}°',
+    south: '南緯{{degrees}}°',
+    east: '東経{{degrees}}°',
+    west: '西経{{degrees}}°',
+    noAltitude: '記録なし',
+    loadFailed: '元のサイズの写真を読み込めませんでした。',
+    favorite: 'お気に入り',
+    hide: '非表示',
+    failed: {
+      favorite: 'お気に入りを変更できませんでした。',
+      hide: '非表示にできませんでした。写真はそのまま残っています。',
+      delete: '削除できませんでした。写真はそのまま残っています。',
+    },
+    confirmDelete: {
+      title: 'この写真を削除しますか？',
+      description:
+        '端末の写真ライブラリからも削除されます。この操作は取り消せません。',
+      action: '写真を削除',
+    },
+  },
+});
