@@ -1,5 +1,19 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
+/** Name prefixes of the packages that ship ES modules, JSX or Flow. */
+const UNCOMPILED_PACKAGES = [
+  '@?expo',
+  '@?react-native',
+  '@backpackapp-io',
+  '@gorhom',
+  '@react-navigation',
+  '@shopify',
+  'kdbush',
+  'lucide-react-native',
+  'standard-navigation',
+  'supercluster',
+];
+
 /** `*.test.ts` runs on plain Node; `*.test.tsx` runs on the React Native preset. */
 module.exports = {
   testTimeout: 60_000,
@@ -24,6 +38,18 @@ module.exports = {
       preset: 'jest-expo',
       testMatch: ['**/*.test.tsx'],
       moduleNameMapper,
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/test/support/component-setup.ts'],
+      transform: {
+        '\\.mjs$': 'babel-jest',
+        '\\.css$': 'jest-expo/src/preset/assetFileTransformer.js',
+      },
+      transformIgnorePatterns: [
+        `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
+        '/node_modules/react-native-(reanimated|worklets)/plugin/',
+        '/node_modules/@react-native/babel-preset/',
+      ],
     },
   ],
 };
