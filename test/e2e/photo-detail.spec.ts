@@ -144,7 +144,8 @@ test('moves on after each removal, and closes together with the emptied trip', a
   await getButton(page, 'Delete').click();
   await answerPrompt(page, 'Delete');
 
-  await expect(page.getByText(/^No trips yet/)).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
+  await expect(page.getByTestId('trip-band')).toHaveCount(0);
   expect(await controls.listAssets()).toMatchObject([
     { assetId: 'asset-2', isHidden: true },
   ]);

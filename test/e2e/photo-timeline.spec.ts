@@ -119,5 +119,6 @@ test('follows the open trip when its first day is removed, and leaves when all o
   await expect(getThumbnail(page, 0)).toBeHidden();
 
   await controls.removeAssets(['asset-1', 'asset-2']);
-  await expect(page.getByText(/^No trips yet/)).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
+  await expect(page.getByTestId('trip-band')).toHaveCount(0);
 });

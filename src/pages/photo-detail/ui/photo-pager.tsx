@@ -1,6 +1,7 @@
 import range from 'lodash/range';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { PagerState } from '../model/use-pager-state';
@@ -51,9 +52,17 @@ export function PhotoPager({
     Gesture.Exclusive(doubleTap, tap)
   );
 
+  const { dismissProgress } = pager;
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: 1 - dismissProgress.get(),
+  }));
+
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} className="absolute inset-0 overflow-hidden">
+        <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+          <View className="flex-1 bg-backdrop" />
+        </Animated.View>
         {range(firstIndex, lastIndex + 1).map((index) => (
           <PhotoPage
             key={assetIds[index]}

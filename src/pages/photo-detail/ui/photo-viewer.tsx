@@ -1,35 +1,20 @@
 import { StatusBar } from 'expo-status-bar';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useDerivedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import { Keyboard, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnUI } from 'react-native-worklets';
 
-import { COLORS } from '@/shared/config';
-
-import { SETTLE_TIMING, usePagerState } from '../model/use-pager-state';
+import { usePagerState } from '../model/use-pager-state';
+import { usePhoto } from '../model/use-photo';
 import type { PhotoSequence } from '../model/use-photo-sequence';
+import { PhotoCaption } from './photo-caption';
 import { PhotoPager } from './photo-pager';
-import { ViewerControls } from './viewer-controls';
-
-/** The controls have faded out at this `dismissProgress`. */
-const CONTROLS_FADE_PROGRESS = 0.15;
-
-const styles = StyleSheet.create({
-  backdrop: {
-    position: 'absolute',
-    inset: 0,
-    backgroundColor: COLORS.backdrop,
-  },
-  controls: { flex: 1, justifyContent: 'space-between' },
-  interactive: { pointerEvents: 'box-none' },
-  inert: { pointerEvents: 'none' },
-});
+import { ViewerBar } from './viewer-bar';
+import { ViewerButton } from './viewer-button';
+import { ViewerFooter } from './viewer-footer';
 
 interface PhotoViewerProps {
   sequence: PhotoSequence;
@@ -37,35 +22,30 @@ interface PhotoViewerProps {
   onClose(): void;
 }
 
-export function PhotoViewer(props: PhotoViewerProps) {
-  const { sequence, onClose } = props;
-  const { t } = useTranslation('photoDetail');
-  const pager = usePagerState(sequence.currentIndex, sequence.assetIds.length);
-  const { dismissProgress, scrollToPage } = pager;
-  const [showsControls, setShowsControls] = useState(true);
-
-  const controlsOpacity = useDerivedValue(() =>
-    withTiming(showsControls ? 1 : 0, SETTLE_TIMING)
-  );
-  const controlsStyle = useAnimatedStyle(() => ({
-    opacity: clamp(
-      1 - dismissProgress.get() / CONTROLS_FADE_PROGRESS,
-      0,
-      controlsOpacity.get()
-    ),
-  }));
-  const backdropStyle = useAnimatedStyle(() => ({
-    opacity: 1 - dismissProgress.get(),
-  }));
+export function PhotoViewer({
+  sequence,
+  showsCoordinates,
+  onClose,
+}: PhotoViewerProps) {
+  const { assetIds, currentIndex, selectIndex } = sequence;
+  const { t } = useTranslation(['photoDetail', 'common']);
+  const insets = useSafeAreaInsets();
+  const photo = usePhoto(assetIds[currentIndex]);
+  const pager = usePagerState(currentIndex, assetIds.length);
+  const [showsBars, setShowsBars] = useState(true);
+  const barProps = {
+    isHidden: !showsBars,
+    dismissProgress: pager.dismissProgress,
+  };
 
   function handleTap() {
-    if (!Keyboard.isVisible()) setShowsControls((wasShown) => !wasShown);
+    if (!Keyboard.isVisible()) setShowsBars(!showsBars);
     Keyboard.dismiss();
   }
 
   function showPage(index: number) {
-    scheduleOnUI(scrollToPage, index);
-    sequence.selectIndex(index);
+    scheduleOnUI(pager.scrollToPage, index);
+    selectIndex(index);
   }
 
   return (
@@ -74,26 +54,43 @@ export function PhotoViewer(props: PhotoViewerProps) {
       aria-modal
       aria-label={t('title')}
       onAccessibilityEscape={onClose}
-      className="flex-1"
+      className="flex-1 justify-between"
     >
       <StatusBar style="light" />
-      <Animated.View style={[styles.backdrop, backdropStyle]} />
       <PhotoPager
         sequence={sequence}
         pager={pager}
         onTap={handleTap}
         onDismiss={onClose}
       />
-      <Animated.View
-        aria-hidden={!showsControls}
-        style={[
-          styles.controls,
-          showsControls ? styles.interactive : styles.inert,
-          controlsStyle,
-        ]}
+      <ViewerBar {...barProps}>
+        <View
+          className="min-h-[60px] flex-row items-center px-1.5 py-2"
+          style={{ marginTop: insets.top }}
+        >
+          <ViewerButton
+            aria-label={t('common:close')}
+            icon={X}
+            onPress={onClose}
+          />
+          <View className="mr-11 flex-1">
+            {photo && <PhotoCaption photo={photo} />}
+          </View>
+        </View>
+      </ViewerBar>
+      <KeyboardStickyView
+        offset={{ opened: insets.bottom }}
+        style={{ pointerEvents: showsBars ? 'auto' : 'none' }}
       >
-        <ViewerControls {...props} onIndexChange={showPage} />
-      </Animated.View>
+        <ViewerBar {...barProps}>
+          <ViewerFooter
+            photo={photo}
+            sequence={sequence}
+            showsCoordinates={showsCoordinates}
+            onIndexChange={showPage}
+          />
+        </ViewerBar>
+      </KeyboardStickyView>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { SCREEN_MARGIN } from '@/shared/config';
 import { COLUMN_COUNT, type TimelineRow } from './timeline-rows';
 
 export const GRID_GAP = 3;
-/** The space above a day's first banner, which is as far as its subject may extend. */
+/** The space above a day's first banner, into which its subject extends. */
 export const DAY_GAP = 28;
 const BANNER_ASPECT_RATIO = 2;
 const EMPTY_NOTE_HEIGHT = 55;

@@ -110,7 +110,7 @@ export function DayBanner({
         label={[title, ...details, hasNote && t('noteMark')]
           .filter(Boolean)
           .join(', ')}
-        overflowHeight={DAY_GAP}
+        overflowHeight={DAY_GAP - GRID_GAP}
         title={title}
         subtitle={details.join(' · ') || undefined}
       />
