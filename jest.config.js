@@ -12,6 +12,7 @@ const UNCOMPILED_PACKAGES = [
   'lucide-react-native',
   'standard-navigation',
   'supercluster',
+  'uuid',
 ];
 
 /** `*.test.ts` runs on plain Node; `*.test.tsx` runs on the React Native preset. */

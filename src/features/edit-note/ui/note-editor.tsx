@@ -11,7 +11,7 @@ import {
 } from '@/entities/note';
 import { COLORS } from '@/shared/config';
 import { useLocale } from '@/shared/i18n';
-import { Icon, InlineAlert, Text, TextInput } from '@/shared/ui';
+import { Icon, InlineAlert, Text, TextInput, Touchable } from '@/shared/ui';
 
 import { getTargetKey } from '../model/note-target';
 import { useNoteForm } from '../model/use-note-form';
@@ -27,7 +27,7 @@ const APPEARANCES = {
     className: 'rounded-container bg-surface',
     borderClassName: 'border-separator',
     focusedBorderClassName: 'border-foreground',
-    iconColor: 'accent-strong',
+    tintColor: 'accent-strong',
     textColor: 'foreground-secondary',
     hintColor: 'foreground-tertiary',
     errorColor: 'danger',
@@ -37,7 +37,7 @@ const APPEARANCES = {
     className: 'rounded-modal bg-foreground',
     borderClassName: 'border-foreground-secondary',
     focusedBorderClassName: 'border-separator-strong',
-    iconColor: 'separator-strong',
+    tintColor: 'separator-strong',
     textColor: 'surface',
     hintColor: 'separator-strong',
     errorColor: 'accent',
@@ -58,6 +58,7 @@ function NoteField({ target }: NoteEditorProps) {
     maxLength: MAX_NOTE_LENGTH,
   };
   const isTooLong = counts.characterCount > MAX_NOTE_LENGTH;
+  const blurInput = () => inputRef.current?.blur();
 
   return (
     <>
@@ -96,7 +97,7 @@ function NoteField({ target }: NoteEditorProps) {
           {...(target.type === 'photo' && {
             enterKeyHint: 'done',
             blurOnSubmit: true,
-            onSubmitEditing: () => inputRef.current?.blur(),
+            onSubmitEditing: blurInput,
           })}
           autoComplete="off"
           textAlignVertical="top"
@@ -104,17 +105,29 @@ function NoteField({ target }: NoteEditorProps) {
           style={{ color: COLORS[appearance.textColor] }}
         />
         <View className="pointer-events-none absolute left-3.5 top-3">
-          <Icon icon={PencilLine} size={20} color={appearance.iconColor} />
+          <Icon icon={PencilLine} size={20} color={appearance.tintColor} />
         </View>
         {(isFocused || isTooLong) && (
-          <Text
-            size="small"
-            weight={isTooLong ? 'bold' : 'regular'}
-            color={isTooLong ? appearance.errorColor : appearance.hintColor}
-            className="-mt-1 px-4 pb-2.5 text-right"
-          >
-            {t('counter', counts)}
-          </Text>
+          <View className="-mt-3 min-h-11 flex-row items-center pl-11">
+            <Text
+              size="small"
+              weight={isTooLong ? 'bold' : 'regular'}
+              color={isTooLong ? appearance.errorColor : appearance.hintColor}
+              className="flex-1"
+            >
+              {t('counter', counts)}
+            </Text>
+            {isFocused && (
+              <Touchable
+                onPress={blurInput}
+                className="min-h-11 justify-center px-4"
+              >
+                <Text weight="bold" color={appearance.tintColor}>
+                  {t('done')}
+                </Text>
+              </Touchable>
+            )}
+          </View>
         )}
       </View>
     </>
@@ -125,8 +138,8 @@ function NoteField({ target }: NoteEditorProps) {
 export function NoteEditor({ target }: NoteEditorProps) {
   return (
     <View className="gap-2">
-      <NoteField key={getTargetKey(target)} target={target} />
       <ReplacedNoteAlerts target={target} />
+      <NoteField key={getTargetKey(target)} target={target} />
     </View>
   );
 }

@@ -7,10 +7,13 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { PhotoImage } from '@/entities/photo';
 import { Text } from '@/shared/ui';
 
 import type { PagerState } from '../model/use-pager-state';
+import { ImageLayer } from './image-layer';
+
+const PLACEHOLDER_RESOLUTION = 0.25;
+const ZOOM_RESOLUTION = 3;
 
 interface PhotoPageProps {
   assetId: string;
@@ -61,16 +64,26 @@ export const PhotoPage = memo(function PhotoPage({
       testID={`photo-page-${assetId}`}
       style={[StyleSheet.absoluteFill, style]}
     >
-      <PhotoImage assetId={assetId} size="thumbnail" contentFit="contain" />
-      <PhotoImage
+      <ImageLayer
+        assetId={assetId}
+        size="thumbnail"
+        resolution={PLACEHOLDER_RESOLUTION}
+      />
+      <ImageLayer
         assetId={assetId}
         size="full"
-        contentFit="contain"
-        // Decoding every pixel takes tens of megabytes, so it waits for a zoom.
-        allowDownscaling={!hasZoomed}
+        resolution={1}
         onLoad={() => setHasFailed(false)}
         onError={() => setHasFailed(true)}
       />
+      {/* Takes tens of megabytes, so it waits for a zoom. */}
+      {hasZoomed && isCurrent && (
+        <ImageLayer
+          assetId={assetId}
+          size="full"
+          resolution={ZOOM_RESOLUTION}
+        />
+      )}
       {hasFailed && (
         <View className="m-auto max-w-[80%] rounded-control bg-backdrop/70 px-4 py-2">
           <Text size="footnote" color="surface" className="text-center">

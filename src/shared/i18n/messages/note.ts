@@ -5,6 +5,7 @@ export const note = defineMessages({
     label: { day: 'Note for {{date}}', photo: 'Note for this photo' },
     placeholder: { day: 'Add a note about this day', photo: 'Add a note' },
     counter: '{{characterCount, number}}/{{maxLength}}',
+    done: 'Done',
     tooLong:
       'Only the first {{maxLength}} characters are saved. Shorten the note to keep its ending.',
     saveFailed:
@@ -24,6 +25,7 @@ export const note = defineMessages({
     label: { day: '{{date}}のメモ', photo: 'この写真のメモ' },
     placeholder: { day: 'この日のメモを書く', photo: 'メモを書く' },
     counter: '{{characterCount, number}}/{{maxLength}}',
+    done: '完了',
     tooLong:
       '保存されるのは最初の{{maxLength}}文字です。最後まで残すには、短くしてください。',
     saveFailed:
