@@ -1,5 +1,3 @@
-import { useDeferredValue } from 'react';
-
 import { usePhotoQuery } from '@/entities/photo';
 import { useTripRepository, type Trip } from '@/entities/trip';
 
@@ -13,7 +11,7 @@ import {
 
 const THUMBNAILS_PER_DAY = 6;
 
-/** Undefined while loading. Deferred, so that the thumbnails render in time slices. */
+/** Undefined while loading. */
 export function useDayPreviews(month: YearMonth) {
   const { data } = usePhotoQuery(['calendar-days', month], (repository) =>
     repository.getDayPreviews(
@@ -22,7 +20,7 @@ export function useDayPreviews(month: YearMonth) {
       THUMBNAILS_PER_DAY
     )
   );
-  return useDeferredValue(data);
+  return data;
 }
 
 /** Slides from the photos that `trips` have in `month`. Undefined while loading. */
@@ -41,5 +39,5 @@ export function useBannerSlides(month: YearMonth, trips: readonly Trip[]) {
       return selectBannerSlides(await Promise.all(trips.map(readCandidates)));
     }
   );
-  return useDeferredValue(data);
+  return data;
 }

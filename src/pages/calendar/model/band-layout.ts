@@ -40,10 +40,10 @@ export interface WeekLayout {
   laneCount: number;
 }
 
+export type TripsByMonth = ReadonlyMap<YearMonth, readonly Trip[]>;
+
 /** A trip is listed under every month that it overlaps. */
-export function groupTripsByMonth(
-  trips: readonly Trip[]
-): ReadonlyMap<YearMonth, readonly Trip[]> {
+export function groupTripsByMonth(trips: readonly Trip[]): TripsByMonth {
   const tripsByMonth = new Map<YearMonth, Trip[]>();
   for (const trip of trips) {
     const endMonth = toYearMonth(trip.endDate);

@@ -1,9 +1,9 @@
 import { createContext } from 'react';
 
-import type { Trip } from '@/entities/trip';
 import { createRequiredContext } from '@/shared/lib/context';
 import type { LocalDate } from '@/shared/lib/date';
 
+import type { TripsByMonth } from './band-layout';
 import type { CrossfadeTimer } from './crossfade-timer';
 import type { MonthMetrics } from './month-metrics';
 import type { YearMonth } from './year-month';
@@ -14,12 +14,15 @@ interface CalendarData {
   metrics: MonthMetrics;
   noteDates: ReadonlySet<LocalDate>;
   today: LocalDate;
-  tripsByMonth: ReadonlyMap<YearMonth, readonly Trip[]>;
   openPicker(month: YearMonth): void;
 }
 
 export const [CalendarContext, useCalendar] =
   createRequiredContext<CalendarData>('CalendarContext');
+
+/** Separate from `CalendarContext`, because a scan replaces the trips many times. */
+export const [TripsByMonthContext, useTripsByMonth] =
+  createRequiredContext<TripsByMonth>('TripsByMonthContext');
 
 /** True while the enclosing month may run looping animation. */
 export const AnimationContext = createContext(false);

@@ -4,7 +4,7 @@ import { usePhotoQuery } from '@/entities/photo';
 import { useScanStore } from '@/features/scan-library';
 import { useAdapters } from '@/shared/dependencies';
 
-import { useCalendar } from './calendar-context';
+import { useCalendar, useTripsByMonth } from './calendar-context';
 import { fillMonthGaps, toYearMonth, type YearMonth } from './year-month';
 
 export function useIsFirstScanRunning(): boolean {
@@ -14,7 +14,8 @@ export function useIsFirstScanRunning(): boolean {
 /** The months that can be shown, and the selected one: at first, that of the newest past photo. */
 export function useMonthSelection() {
   const { clock } = useAdapters();
-  const { noteDates, today, tripsByMonth } = useCalendar();
+  const { noteDates, today } = useCalendar();
+  const tripsByMonth = useTripsByMonth();
   const isFirstScanRunning = useIsFirstScanRunning();
   const { data: extent, isPending } = usePhotoQuery(
     ['calendar-extent'],

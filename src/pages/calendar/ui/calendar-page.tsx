@@ -15,8 +15,8 @@ import {
   useTabBarInset,
 } from '@/shared/ui';
 
-import { CalendarContext, useCalendar } from '../model/calendar-context';
-import { useCalendarData } from '../model/use-calendar-data';
+import { useCalendar, useTripsByMonth } from '../model/calendar-context';
+import { CalendarProvider } from '../model/calendar-provider';
 import { useMonthSelection } from '../model/use-month-selection';
 import type { YearMonth } from '../model/year-month';
 import { CalendarAlerts } from './calendar-alerts';
@@ -30,17 +30,16 @@ const PLACEHOLDER_HEIGHTS = [159, 400];
 export function CalendarPage() {
   const hasAccess = useScanStore((state) => canReadPhotos(state.access));
   const [pickerMonth, setPickerMonth] = useState<YearMonth | null>(null);
-  const calendarData = useCalendarData(setPickerMonth);
   return (
     <Screen>
       <CalendarAlerts />
       {hasAccess ? (
-        <CalendarContext value={calendarData}>
+        <CalendarProvider openPicker={setPickerMonth}>
           <MonthBrowser
             pickerMonth={pickerMonth}
             onPickerClose={() => setPickerMonth(null)}
           />
-        </CalendarContext>
+        </CalendarProvider>
       ) : (
         <StatusLayout>
           <AccessMessage />
@@ -72,7 +71,8 @@ interface MonthBrowserProps {
 }
 
 function MonthBrowser({ pickerMonth, onPickerClose }: MonthBrowserProps) {
-  const { today, tripsByMonth } = useCalendar();
+  const { today } = useCalendar();
+  const tripsByMonth = useTripsByMonth();
   const { isLoading, month, months, selectMonth, jumpToMonth, jumpCount } =
     useMonthSelection();
   const mode = usePreferenceStore((state) => state.preferences.calendarMode);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Trip } from '@/entities/trip';
 
 import { useBannerSlides } from '../api/month-queries';
-import { useCalendar } from '../model/calendar-context';
+import { useTripsByMonth } from '../model/calendar-context';
 import { useIsFirstScanRunning } from '../model/use-month-selection';
 import type { YearMonth } from '../model/year-month';
 import { BannerCarousel } from './banner-carousel';
@@ -35,7 +35,7 @@ function TripsBanner({ month, trips }: MonthBannerProps) {
 
 function EmptyBanner() {
   const { t } = useTranslation('calendar');
-  const hasTrips = useCalendar().tripsByMonth.size > 0;
+  const hasTrips = useTripsByMonth().size > 0;
   if (useIsFirstScanRunning())
     return <IllustratedBanner title={t('findingTrips')} />;
   return hasTrips ? (

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -26,9 +26,6 @@ export const MonthPage = memo(function MonthPage({
   ...selection
 }: MonthSelectionProps & { isVisible: boolean }) {
   const paddingBottom = useTabBarInset();
-  // An off-screen page mounts in time slices.
-  const isMounted = useDeferredValue(true, isVisible);
-  if (!isMounted) return null;
   return (
     <View className="flex-1" {...getInertProps(!isVisible)}>
       <ScrollView

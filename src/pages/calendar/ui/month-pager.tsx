@@ -57,6 +57,11 @@ export function MonthPager({
     [position]
   );
 
+  /** Renders in a later task than the event that ends the swipe, so the animation starts first. */
+  function scheduleMonthChange(targetMonth: YearMonth): void {
+    setTimeout(() => onMonthChange(targetMonth));
+  }
+
   const gesture = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-2 * ACTIVATION_DISTANCE, 2 * ACTIVATION_DISTANCE])
@@ -79,7 +84,7 @@ export function MonthPager({
         Math.abs(distance) > TURN_FRACTION * width;
       const step = isTurn ? -Math.sign(distance) : 0;
       position.set(withTiming(pageIndex + step, RELEASE_TIMING));
-      if (isTurn) scheduleOnRN(onMonthChange, targetMonth);
+      if (isTurn) scheduleOnRN(scheduleMonthChange, targetMonth);
     });
 
   return (

@@ -10,6 +10,7 @@ import { useLocale } from '@/shared/i18n';
 import type { LocalDate } from '@/shared/lib/date';
 import { Button, ModalSheet, Text, Touchable } from '@/shared/ui';
 
+import type { TripsByMonth } from '../model/band-layout';
 import {
   getMonthDate,
   getYear,
@@ -25,7 +26,7 @@ const MIN_YEAR_WIDTH = 62;
 
 interface PickerContentProps extends MonthSelectionProps {
   today: LocalDate;
-  tripsByMonth: ReadonlyMap<YearMonth, readonly Trip[]>;
+  tripsByMonth: TripsByMonth;
 }
 
 /** Shows every year at once, so that any month takes one tap on a year and one on a month. */

@@ -6,7 +6,7 @@ import { useLocale } from '@/shared/i18n';
 import { useTabBarInset } from '@/shared/ui';
 
 import { layOutMonth } from '../model/band-layout';
-import { useCalendar } from '../model/calendar-context';
+import { useCalendar, useTripsByMonth } from '../model/calendar-context';
 import { getMonthHeight } from '../model/month-metrics';
 import type { MonthSelectionProps, YearMonth } from '../model/year-month';
 import { getInertProps } from './inert-props';
@@ -15,7 +15,8 @@ import { PinnedTitle } from './pinned-title';
 import { useAnchoredScroll, type MonthFrame } from './use-anchored-scroll';
 
 function useMonthFrames(months: readonly YearMonth[]): MonthFrame[] {
-  const { metrics, tripsByMonth } = useCalendar();
+  const { metrics } = useCalendar();
+  const tripsByMonth = useTripsByMonth();
   const { firstWeekday } = useLocale();
   return useMemo(() => {
     const frames: MonthFrame[] = [];

@@ -1,17 +1,26 @@
-import { memo, useDeferredValue } from 'react';
+import isEqual from 'lodash/isEqual';
+import {
+  memo,
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 
 import type { Trip } from '@/entities/trip';
 import { useIsAnimationEnabled } from '@/shared/ui';
 
-import { AnimationContext, useCalendar } from '../model/calendar-context';
+import {
+  AnimationContext,
+  useCalendar,
+  useTripsByMonth,
+} from '../model/calendar-context';
 import { SECTION_GAP } from '../model/month-metrics';
 import type { YearMonth } from '../model/year-month';
 import { MonthBanner } from './month-banner';
 import { MonthGrid } from './month-grid';
 import { MonthTitle } from './month-title';
-
-const NO_TRIPS: readonly Trip[] = [];
 
 interface MonthViewProps {
   month: YearMonth;
@@ -21,22 +30,27 @@ interface MonthViewProps {
 /** A month's title, banner and grid, as high as `getMonthHeight`. It animates only while visible. */
 export function MonthView({ month, isVisible }: MonthViewProps) {
   const isAnimated = useDeferredValue(useIsAnimationEnabled() && isVisible);
+  const trips = useTripsByMonth().get(month) ?? [];
   // An off-screen month mounts in time slices.
-  const isMounted = useDeferredValue(true, isVisible);
+  const [isMounted, setIsMounted] = useState(false);
+  if (isVisible && !isMounted) setIsMounted(true);
+  useEffect(() => startTransition(() => setIsMounted(true)), []);
   return (
     <AnimationContext value={isAnimated}>
-      {isMounted && <MonthContent month={month} />}
+      {isMounted && <MonthContent month={month} trips={trips} />}
     </AnimationContext>
   );
 }
 
+/** Compares `trips` by value, because each detection creates new objects for unchanged trips. */
 const MonthContent = memo(function MonthContent({
   month,
+  trips,
 }: {
   month: YearMonth;
+  trips: readonly Trip[];
 }) {
-  const { metrics, tripsByMonth } = useCalendar();
-  const trips = tripsByMonth.get(month) ?? NO_TRIPS;
+  const { metrics } = useCalendar();
   return (
     <View testID="month" className="items-center">
       <MonthTitle month={month} />
@@ -54,4 +68,4 @@ const MonthContent = memo(function MonthContent({
       <MonthGrid month={month} trips={trips} />
     </View>
   );
-});
+}, isEqual);

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useNoteStore } from '@/entities/note';
@@ -7,6 +7,7 @@ import { useTrips } from '@/entities/trip';
 import { useAdapters } from '@/shared/dependencies';
 
 import { groupTripsByMonth } from './band-layout';
+import { CalendarContext, TripsByMonthContext } from './calendar-context';
 import { createCrossfadeTimer } from './crossfade-timer';
 import { computeMonthMetrics } from './month-metrics';
 import { useToday } from './use-today';
@@ -36,8 +37,15 @@ function useMonthMetrics(hasTrips: boolean) {
   );
 }
 
-/** The value of `CalendarContext`. Deferred, because a store update would render every month in one task. */
-export function useCalendarData(openPicker: (month: YearMonth) => void) {
+interface CalendarProviderProps {
+  openPicker(month: YearMonth): void;
+  children: ReactNode;
+}
+
+export function CalendarProvider({
+  openPicker,
+  children,
+}: CalendarProviderProps) {
   const { clock } = useAdapters();
   const trips = useTrips();
   const tripsByMonth = useMemo(() => groupTripsByMonth(trips), [trips]);
@@ -45,17 +53,13 @@ export function useCalendarData(openPicker: (month: YearMonth) => void) {
   const metrics = useMonthMetrics(trips.length > 0);
   const noteDates = useNoteDates();
   const today = useToday();
-  return useDeferredValue(
-    useMemo(
-      () => ({
-        crossfadeTimer,
-        metrics,
-        noteDates,
-        openPicker,
-        today,
-        tripsByMonth,
-      }),
-      [crossfadeTimer, metrics, noteDates, openPicker, today, tripsByMonth]
-    )
+  const calendarData = useMemo(
+    () => ({ crossfadeTimer, metrics, noteDates, openPicker, today }),
+    [crossfadeTimer, metrics, noteDates, openPicker, today]
+  );
+  return (
+    <CalendarContext value={calendarData}>
+      <TripsByMonthContext value={tripsByMonth}>{children}</TripsByMonthContext>
+    </CalendarContext>
   );
 }
