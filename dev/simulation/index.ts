@@ -1,3 +1,3 @@
 export { generateLibrary } from './generate-library';
 export { createRandom } from './random';
-export type { LibraryOptions, SimulatedLibrary } from './types';
+export type { SimulatedLibrary } from './types';

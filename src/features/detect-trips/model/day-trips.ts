@@ -2,12 +2,19 @@ import type { LocatedPhoto } from '@/entities/photo/index.domain';
 import type { RegionIndex } from '@/entities/region/index.domain';
 import { isPlaceValidOn } from '@/entities/skip-place/index.domain';
 import type { LocalDate } from '@/shared/lib/date';
-import { createCircleIndex, isWithinKm } from '@/shared/lib/geo';
+import {
+  createCircleIndex,
+  getPointBounds,
+  growBounds,
+  isWithinKm,
+} from '@/shared/lib/geo';
 import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
 
 import type { DetectionCriteria, PhotoGroup } from './types';
 
 const DAY_TRIP_RADIUS_KM = 80;
+/** The side of a square that contains the day trip circle, also where meridians converge. */
+const SEARCH_BOUNDS_KM = 2.2 * DAY_TRIP_RADIUS_KM;
 const PHOTOS_PER_STEP = 1000;
 
 /** Returns a check for a group whose photos are all on `localDate`. */
@@ -42,8 +49,17 @@ export function* createDayTripCheck(
 
   /** How far inside the day trip range of a region place `photo` is; null when it is outside. */
   function* findRegionMarginKm(photo: LocatedPhoto): SlicedTask<number | null> {
+    if (regionPlaces.length === 0) return null;
+    const bounds = growBounds(getPointBounds(photo), SEARCH_BOUNDS_KM);
+    const nearbyCodes = new Set(
+      regionIndex.findRegionsInBounds(bounds).map((region) => region.code)
+    );
     for (const place of regionPlaces) {
-      if (!isPlaceValidOn(place, photo.localDate)) continue;
+      if (
+        !nearbyCodes.has(place.regionCode) ||
+        !isPlaceValidOn(place, photo.localDate)
+      )
+        continue;
       const distanceKm = regionIndex.getDistanceToRegionKm(
         place.regionCode,
         photo.lat,

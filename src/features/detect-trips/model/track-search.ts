@@ -18,7 +18,7 @@ export interface TrackBounds {
 type TrackPredicate = (bounds: TrackBounds) => boolean;
 
 /** Advances to the next photo that satisfies `predicate`. Returns null when none is left. */
-export type TrackCursor = (predicate: TrackPredicate) => TrackBounds | null;
+type TrackCursor = (predicate: TrackPredicate) => TrackBounds | null;
 
 /** Origins must come in capture order. */
 export type OpenTrackCursor = (

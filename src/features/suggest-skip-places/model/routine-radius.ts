@@ -17,7 +17,7 @@ const MAX_DISTANCE_RATIO = 1.35;
 const DESTINATION_RADIUS_RATIO = 0.4;
 
 const LOW_VOLUME_DAY_SCORE = 1;
-const HIGH_VOLUME_DAY_SCORE = -2;
+const HIGH_VOLUME_DAY_SCORE = -1.5;
 const SCORE_PER_KM = -0.1;
 /** Beyond this distance, ordinary days must be denser than day trips usually are. */
 const OUTING_DISTANCE_KM = 22;

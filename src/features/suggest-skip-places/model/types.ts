@@ -2,7 +2,7 @@ import type { PointPlaceFields } from '@/entities/skip-place/index.domain';
 import type { LocalDate } from '@/shared/lib/date';
 import type { Coordinates } from '@/shared/lib/geo';
 
-export type PlaceRole = 'home' | 'work' | 'other';
+type PlaceRole = 'home' | 'work' | 'other';
 
 export interface SkipPlaceSuggestion {
   /** Derived from the rounded position, so it survives new photos and is equal on a second phone. */
