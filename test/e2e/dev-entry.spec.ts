@@ -146,6 +146,7 @@ test.describe('in a wide window', () => {
       'Photos read: 1. Unreadable files: 1.'
     );
     await page.reload();
+    await page.getByText('Items: 1', { exact: true }).waitFor();
     await expect(
       getApp(page)
         .getByRole('button', { name: /Iceland.*14/ })
