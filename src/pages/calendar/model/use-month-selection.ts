@@ -1,22 +1,18 @@
 import { useMemo, useState } from 'react';
 
 import { usePhotoQuery } from '@/entities/photo';
-import { useScanStore } from '@/features/scan-library';
+import { useIsScanPending } from '@/features/scan-library';
 import { useAdapters } from '@/shared/dependencies';
 
 import { useCalendar, useTripsByMonth } from './calendar-context';
 import { fillMonthGaps, toYearMonth, type YearMonth } from './year-month';
-
-export function useIsFirstScanRunning(): boolean {
-  return useScanStore((state) => !state.isComplete && state.error === null);
-}
 
 /** The months that can be shown, and the selected one: at first, that of the newest past photo. */
 export function useMonthSelection() {
   const { clock } = useAdapters();
   const { noteDates, today } = useCalendar();
   const tripsByMonth = useTripsByMonth();
-  const isFirstScanRunning = useIsFirstScanRunning();
+  const isScanPending = useIsScanPending();
   const { data: extent, isPending } = usePhotoQuery(
     ['calendar-extent'],
     async (repository) => {
@@ -58,7 +54,7 @@ export function useMonthSelection() {
   );
 
   return {
-    isLoading: selectedMonth === null && (isPending || isFirstScanRunning),
+    isLoading: selectedMonth === null && (isPending || isScanPending),
     month,
     months,
     selectMonth,

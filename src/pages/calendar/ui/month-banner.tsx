@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Trip } from '@/entities/trip';
+import { useIsScanPending } from '@/features/scan-library';
 
 import { useBannerSlides } from '../api/month-queries';
 import { useTripsByMonth } from '../model/calendar-context';
-import { useIsFirstScanRunning } from '../model/use-month-selection';
 import type { YearMonth } from '../model/year-month';
 import { BannerCarousel } from './banner-carousel';
 import { IllustratedBanner } from './illustrated-banner';
@@ -36,7 +36,7 @@ function TripsBanner({ month, trips }: MonthBannerProps) {
 function EmptyBanner() {
   const { t } = useTranslation('calendar');
   const hasTrips = useTripsByMonth().size > 0;
-  if (useIsFirstScanRunning())
+  if (useIsScanPending())
     return <IllustratedBanner title={t('findingTrips')} />;
   return hasTrips ? (
     <IllustratedBanner

@@ -89,12 +89,15 @@ export function useAnchoredScroll({
     const { y } = nativeEvent.contentOffset;
     const index = findFrameIndex(frames, y + 1);
     const frame = frames[index];
-    const offset = y - frame.top;
+    const isMostlyPassed = y - frame.top > frame.height * PASSED_FRACTION;
+    const anchorFrame = (isMostlyPassed && frames[index + 1]) || frame;
     scrollTopRef.current = y;
-    anchorRef.current = { month: frame.month, offset };
+    anchorRef.current = {
+      month: anchorFrame.month,
+      offset: y - anchorFrame.top,
+    };
     updateViewport(y);
-    const isMostlyPassed = offset > frame.height * PASSED_FRACTION;
-    onMonthChange(((isMostlyPassed && frames[index + 1]) || frame).month);
+    onMonthChange(anchorFrame.month);
   }
 
   return {
