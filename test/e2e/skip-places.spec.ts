@@ -28,7 +28,7 @@ async function expectKyotoTrip(page, isExpected) {
   await expect(
     isExpected
       ? page.getByRole('button', { name: /^Kyoto/ }).first()
-      : page.getByText(/No trips yet/)
+      : page.getByText(/No trips yet/).first()
   ).toBeVisible();
 }
 
