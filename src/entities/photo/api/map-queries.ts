@@ -2,6 +2,7 @@ import type { Bounds, Coordinates } from '@/shared/lib/geo';
 import { SQL_LIST } from '@/shared/lib/sql';
 import type { SqlDatabase } from '@/shared/ports';
 
+import type { PhotoRef } from '../model/types';
 import { IS_AIRBORNE } from './photo-rows';
 
 /** The photos in one square of a latitude and longitude grid, at their mean position. */
@@ -11,6 +12,8 @@ export interface PhotoCell extends Coordinates {
   photoCount: number;
   /** A favorite, if the cell has one. */
   coverAssetId: string;
+  /** Where the cover photo was taken. */
+  place: Pick<PhotoRef, 'cityId' | 'regionCode'>;
   bounds: Bounds;
 }
 
@@ -54,12 +57,22 @@ export function createMapQueries(database: SqlDatabase) {
       cellDegrees: number
     ): Promise<PhotoCell[]> {
       const rows = await database.queryRows<
-        [...BoundsRow, number, number, number, number, string]
+        [
+          ...BoundsRow,
+          number,
+          number,
+          number,
+          number,
+          string,
+          number | null,
+          string | null,
+        ]
       >(
-        `SELECT ${BOUNDS_COLUMNS}, ${CELL_ID} AS cell_id, COUNT(*) AS photo_count, AVG(lat), AVG(lon),
-           SUBSTR(MAX(is_favorite || asset_id), 2)
-         FROM photo WHERE lat BETWEEN ? AND ? AND (lon BETWEEN ? AND ? OR lon <= ?)
-         GROUP BY cell_id ORDER BY photo_count DESC, cell_id`,
+        `SELECT cell.*, city_id, region_code FROM (
+           SELECT ${BOUNDS_COLUMNS}, ${CELL_ID} AS cell_id, COUNT(*) AS photo_count, AVG(lat), AVG(lon),
+             SUBSTR(MAX(is_favorite || asset_id), 2) AS cover_id
+           FROM photo WHERE lat BETWEEN ? AND ? AND (lon BETWEEN ? AND ? OR lon <= ?) GROUP BY cell_id
+         ) AS cell CROSS JOIN photo ON asset_id = cover_id ORDER BY photo_count DESC, cell_id`,
         [cellDegrees, cellDegrees, south, north, west, east, east - 360]
       );
       return rows.map((row) => ({
@@ -69,6 +82,7 @@ export function createMapQueries(database: SqlDatabase) {
         lat: row[6],
         lon: row[7],
         coverAssetId: row[8],
+        place: { cityId: row[9], regionCode: row[10] },
       }));
     },
 

@@ -1,9 +1,9 @@
 import {
   getDiagonalKm,
+  getKmPerLongitude,
+  growBounds,
   KM_PER_DEGREE,
   mergeBounds,
-  normalizeBounds,
-  RADIANS_PER_DEGREE,
   wrapLongitude,
   type Bounds,
 } from '@/shared/lib/geo';
@@ -16,10 +16,6 @@ const MIN_GAP_KM = 5;
 const MAX_GAP_KM = 150;
 /** The outlines have too little detail for a smaller frame. */
 const MIN_FRAME_KM = 20;
-
-function getKmPerLongitude({ south, north }: Bounds): number {
-  return KM_PER_DEGREE * Math.cos(((south + north) / 2) * RADIANS_PER_DEGREE);
-}
 
 function getGapKm(first: Bounds, second: Bounds): number {
   const centerDelta = (first.west + first.east - second.west - second.east) / 2;
@@ -41,20 +37,6 @@ function isNearFrame(landmass: Bounds, frame: Bounds): boolean {
   );
 }
 
-function growToMinimumSize(frame: Bounds): Bounds {
-  const { west, south, east, north } = frame;
-  const lonMargin =
-    Math.max(MIN_FRAME_KM / getKmPerLongitude(frame) - (east - west), 0) / 2;
-  const latMargin =
-    Math.max(MIN_FRAME_KM / KM_PER_DEGREE - (north - south), 0) / 2;
-  return normalizeBounds({
-    west: west - Math.min(lonMargin, 180),
-    south: south - latMargin,
-    east: east + lonMargin,
-    north: north + latMargin,
-  });
-}
-
 /**
  * The part of the region or country `code` that a visit belongs to: `visitedBounds`, the land
  * there and the islands near it, without remote territory.
@@ -72,7 +54,7 @@ export function getAreaFrame(
     const neighbors = [...landmasses].filter((landmass) =>
       isNearFrame(landmass, frame)
     );
-    if (neighbors.length === 0) return growToMinimumSize(frame);
+    if (neighbors.length === 0) return growBounds(frame, MIN_FRAME_KM);
     neighbors.forEach((landmass) => landmasses.delete(landmass));
     frame = mergeBounds([frame, ...neighbors]);
   }

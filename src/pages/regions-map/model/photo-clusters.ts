@@ -59,7 +59,7 @@ export function getCellGrid(viewport: MapViewport) {
 
 /**
  * `cells` has the most photos first. A cluster takes the position and cover of its first cell,
- * which keeps markers `CLUSTER_RADIUS` apart, and on a place where photos were taken.
+ * which keeps markers `CLUSTER_RADIUS` apart.
  */
 export function clusterCells(
   cells: readonly PhotoCell[],
@@ -103,12 +103,13 @@ export function clusterCells(
     .slice(0, MAX_MARKER_COUNT)
     .map((cellIndices) => {
       const members = cellIndices.map((cellIndex) => cells[cellIndex]);
-      const { lat, lon, coverAssetId } = members[0];
+      const { lat, lon, coverAssetId, place } = members[0];
       const bounds = mergeBounds(members.map((cell) => cell.bounds));
       return {
         lat,
         lon,
         coverAssetId,
+        place,
         bounds,
         cellIds: members.map((cell) => cell.cellId),
         photoCount: sumBy(members, 'photoCount'),

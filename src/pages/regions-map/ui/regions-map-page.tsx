@@ -1,11 +1,13 @@
-import { useDeferredValue } from 'react';
+import ImageIcon from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { usePhotoQuery } from '@/entities/photo';
 import { COLORS, MAP_COLORS } from '@/shared/config';
 import { useStackNavigation } from '@/shared/navigation';
-import { Screen, ScreenHeader } from '@/shared/ui';
+import { IconButton, Screen, ScreenHeader } from '@/shared/ui';
 
 import { VisitMap } from './visit-map';
 
@@ -18,9 +20,18 @@ export function RegionsMapPage() {
   );
   // The map mounts in its own render, after the screen has appeared.
   const isLoading = useDeferredValue(isPending, true);
+  const [showsPins, setShowsPins] = useState(true);
   return (
     <Screen>
-      <ScreenHeader title={t('title')} onBack={navigation.goBack} />
+      <ScreenHeader title={t('title')} onBack={navigation.goBack}>
+        {Boolean(regions?.length) && (
+          <IconButton
+            icon={showsPins ? ImageIcon : ImageOff}
+            label={t(showsPins ? 'hidePins' : 'showPins')}
+            onPress={() => setShowsPins(!showsPins)}
+          />
+        )}
+      </ScreenHeader>
       {isLoading ? (
         <View
           className="flex-1 justify-center rounded-t-modal"
@@ -32,7 +43,7 @@ export function RegionsMapPage() {
           />
         </View>
       ) : (
-        <VisitMap regions={regions} />
+        <VisitMap regions={regions} showsPins={showsPins} />
       )}
     </Screen>
   );

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePhotoRepository } from '@/entities/photo';
-import { usePlaceLabels, useRegionIndex } from '@/entities/region';
+import { usePlaceLabels } from '@/entities/region';
 import { useScanStore } from '@/features/scan-library';
 import type { Bounds } from '@/shared/lib/geo';
 import { useStackNavigation } from '@/shared/navigation';
@@ -43,7 +43,6 @@ export function usePhotoMarkers(
   const { t } = useTranslation(['regionsMap', 'common']);
   const navigation = useStackNavigation();
   const repository = usePhotoRepository();
-  const regionIndex = useRegionIndex();
   const { getAreaName, getCityName } = usePlaceLabels();
   const handleCacheError = useScanStore((state) => state.handleCacheError);
   const photoCells = usePhotoCells(viewport);
@@ -64,8 +63,7 @@ export function usePhotoMarkers(
       });
     }
 
-    function getPlaceName({ lat, lon }: PhotoCluster) {
-      const { cityId, regionCode } = regionIndex.locatePoint(lat, lon);
+    function getPlaceName({ cityId, regionCode }: PhotoCluster['place']) {
       return regionCode === null
         ? t('common:openSea')
         : (getCityName(cityId) ?? getAreaName(regionCode));
@@ -76,7 +74,7 @@ export function usePhotoMarkers(
       lat: cluster.lat,
       lon: cluster.lon,
       accessibilityLabel: t(cluster.canSplit ? 'clusterLabel' : 'pinLabel', {
-        place: getPlaceName(cluster),
+        place: getPlaceName(cluster.place),
         photos: t('common:photoCount', { count: cluster.photoCount }),
       }),
       content: (
@@ -98,7 +96,6 @@ export function usePhotoMarkers(
     getCityName,
     handleCacheError,
     navigation,
-    regionIndex,
     repository,
     t,
   ]);

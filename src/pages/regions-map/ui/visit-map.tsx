@@ -23,11 +23,13 @@ const WORLD_BOUNDS = { west: -180, south: -55, east: 180, north: 72 };
 /** The panel's rounded corners overlap the map. */
 const MAP_INSETS = { top: 0, bottom: RADII.modal };
 
-export function VisitMap({
-  regions,
-}: {
+interface VisitMapProps {
+  /** Undefined if the query failed. */
   regions: readonly VisitedRegion[] | undefined;
-}) {
+  showsPins: boolean;
+}
+
+export function VisitMap({ regions, showsPins }: VisitMapProps) {
   const { t } = useTranslation('regionsMap');
   const { InteractiveMap } = useAdapters().mapRenderer;
   const safeArea = useSafeAreaInsets();
@@ -54,7 +56,7 @@ export function VisitMap({
     []
   );
   const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const markers = usePhotoMarkers(viewport, fitBounds);
+  const markers = usePhotoMarkers(showsPins ? viewport : null, fitBounds);
 
   return (
     <>
