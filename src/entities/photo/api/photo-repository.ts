@@ -3,6 +3,7 @@ import { SQL_LIST } from '@/shared/lib/sql';
 import { createTimeSlicer } from '@/shared/lib/task';
 import type { SqlDatabase } from '@/shared/ports';
 
+import { createPhotoSnapshot } from '../model/photo-snapshot';
 import type {
   DayPreview,
   ExclusionReason,
@@ -41,7 +42,10 @@ export type PhotoRepository = ReturnType<typeof createPhotoRepository>;
 
 /** Reads the photo cache. Photo lists are in `comparePhotos` order. */
 export function createPhotoRepository(database: SqlDatabase) {
+  const snapshot = createPhotoSnapshot();
+
   return {
+    snapshot,
     ...createMapQueries(database),
 
     ...createCalendarQueries(database),
@@ -74,6 +78,9 @@ export function createPhotoRepository(database: SqlDatabase) {
     },
 
     async listLocatedPhotos(): Promise<LocatedPhoto[]> {
+      const mirroredPhotos = snapshot.listPhotos();
+      if (mirroredPhotos) return mirroredPhotos;
+
       const yieldIfDue = createTimeSlicer();
       const photos: LocatedPhoto[] = [];
       for (;;) {

@@ -32,14 +32,14 @@ export interface LibraryCacheDependencies {
   regionIndex: RegionIndex;
 }
 
-/** `cachedPhotos` must be in `comparePhotos` order. */
+/** Both lists must be in `comparePhotos` order. */
 function haveEqualDetectionFields(
   cachedPhotos: readonly PhotoRef[],
   photos: readonly PhotoRef[]
 ): boolean {
   return (
     cachedPhotos.length === photos.length &&
-    [...photos].sort(comparePhotos).every((photo, index) => {
+    photos.every((photo, index) => {
       const cached = cachedPhotos[index];
       return (
         comparePhotos(photo, cached) === 0 &&
@@ -59,6 +59,7 @@ export function createLibraryCache({
   photoRepository,
   regionIndex,
 }: LibraryCacheDependencies) {
+  const { snapshot } = photoRepository;
   const cacheVersion = `${SCHEMA_VERSION}/${regionIndex.dataVersion}`;
 
   return {
@@ -82,6 +83,7 @@ export function createLibraryCache({
       changeToken,
       isComplete,
     }: ScanCheckpoint): Promise<void> {
+      if (isComplete) snapshot.discard();
       return database.runTransaction([
         {
           sql: 'UPDATE scan_checkpoint SET change_token = ?, is_complete = ?',
@@ -91,6 +93,7 @@ export function createLibraryCache({
     },
 
     async recreateTables(): Promise<void> {
+      snapshot.discard();
       // Both calls are queued at once, so no query runs on a database without tables.
       await Promise.all([
         database.deleteDatabase(),
@@ -105,6 +108,7 @@ export function createLibraryCache({
           },
         ]),
       ]);
+      snapshot.startEmpty();
     },
 
     async writeBatch({ assets, staleAssetIds }: AssetBatch): Promise<void> {
@@ -120,8 +124,10 @@ export function createLibraryCache({
             reason: result,
           });
       });
+      photos.sort(comparePhotos);
 
       const hasStaleRows = staleAssetIds.length > 0;
+      if (hasStaleRows) snapshot.discard();
       const stalePhotos = hasStaleRows
         ? await photoRepository.getPhotos(staleAssetIds)
         : [];
@@ -132,6 +138,7 @@ export function createLibraryCache({
           ? []
           : [INCREMENT_REVISION_STATEMENT]),
       ]);
+      snapshot.prependPhotos(photos);
     },
   };
 }

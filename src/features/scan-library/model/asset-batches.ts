@@ -50,12 +50,13 @@ async function* reconcileListing<Item extends AssetVersion>(
     const { items, nextCursor, totalCount }: AssetPage<Item> =
       await listPage(cursor);
     const assets = await selectAssets(items);
-    const staleAssetIds = assets
-      .map((asset) => asset.assetId)
-      .filter(
-        (assetId) => cachedVersions.has(assetId) || listedIds.has(assetId)
-      );
+    const previousCount = listedIds.size;
     items.forEach((item) => listedIds.add(item.assetId));
+    const hasRepeatedItems = listedIds.size < previousCount + items.length;
+    const staleAssetIds =
+      cachedVersions.size > 0 || hasRepeatedItems
+        ? assets.map((asset) => asset.assetId)
+        : [];
     progress = {
       scannedCount: Math.min(listedIds.size, totalCount),
       totalCount,

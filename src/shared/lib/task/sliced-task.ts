@@ -1,7 +1,7 @@
 /** A long computation that yields after every few milliseconds of work. */
 export type SlicedTask<Result> = Generator<void, Result, void>;
 
-const SLICE_DURATION_MS = 12;
+const SLICE_DURATION_MS = 16;
 
 /** Runs `task` without interruption, for scripts and tests. */
 export function runToCompletion<Result>(task: SlicedTask<Result>): Result {
