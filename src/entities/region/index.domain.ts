@@ -15,4 +15,4 @@ export {
   listSearchTexts,
   toSearchKey,
 } from './model/place-names';
-export { getSiteCost, toVector } from './model/site-tree';
+export { estimateCityRadiusKm, toVector } from './model/site-tree';

@@ -34,10 +34,8 @@ export function createCityTable({ catalog, cities }: MapData) {
   const findRegionIndex = (cityId: number) =>
     sortedLastIndex(firstIds, cityId) - 1;
 
-  function getOwnerId(regionIndex: number, siteIndex: number): number {
-    const value = getSites(regionIndex)[siteIndex * SITE_STRIDE + SITE_VALUE];
-    return firstIds[regionIndex] + siteIndex + decodeZigzag(value);
-  }
+  const getId = (regionIndex: number, siteIndex: number) =>
+    firstIds[regionIndex] + siteIndex;
 
   /** Decodes no sites. `cityId` must be valid. */
   function getNames(cityId: number): NamedPlace {
@@ -56,7 +54,7 @@ export function createCityTable({ catalog, cities }: MapData) {
       getEncodedNames(regionIndex)[siteIndex]
     );
     return {
-      id: firstIds[regionIndex] + siteIndex,
+      id: getId(regionIndex, siteIndex),
       name,
       aliases,
       regionCode,
@@ -78,5 +76,5 @@ export function createCityTable({ catalog, cities }: MapData) {
       : null;
   }
 
-  return { getSites, getOwnerId, getNames, getCityAt, getCity };
+  return { getSites, getId, getNames, getCityAt, getCity };
 }

@@ -1,27 +1,27 @@
 import { KM_PER_DEGREE } from '@/shared/lib/geo';
 
-import {
-  type BoundaryNode,
-  createTileReader,
-  findCellEdges,
-  isInsideEdges,
-} from './boundary-tiles';
+import { findCellEdges, isInsideEdges } from './boundary-edges';
+import { type BoundaryNode, createTileReader } from './boundary-tiles';
 import type { CityTable } from './city-table';
-import { BOUNDARY_UNITS_PER_DEGREE, type MapData } from './map-data';
+import {
+  BOUNDARY_UNITS_PER_DEGREE as TILE_SIZE,
+  type MapData,
+} from './map-data';
 import { createSiteLocator, type Resolver } from './site-locator';
 import { toVector } from './site-tree';
 import type { PointLocation } from './types';
 
-const CELLS_PER_DEGREE = 50;
-const CELL_SIZE = BOUNDARY_UNITS_PER_DEGREE / CELLS_PER_DEGREE;
-const CELL_RADIUS_KM = (Math.SQRT1_2 * KM_PER_DEGREE) / CELLS_PER_DEGREE;
-const ROW_COUNT = 180 * CELLS_PER_DEGREE;
-const COLUMN_COUNT = 360 * CELLS_PER_DEGREE;
-const MAX_CACHED_CELLS = 20_000;
+/** In boundary units, which count from 180° W and 90° S. */
+const CELL_SIZE = 200;
+const MAX_X = 360 * TILE_SIZE - 1;
+const MAX_Y = 180 * TILE_SIZE - 1;
+const CELLS_PER_ROW = (360 * TILE_SIZE) / CELL_SIZE;
+const HALF_DIAGONAL_KM_PER_UNIT = (Math.SQRT1_2 * KM_PER_DEGREE) / TILE_SIZE;
+const MAX_CACHED_CELLS = 5000;
 
 /**
- * The first lookup in a cell reduces the map data to the few border edges and sites that matter
- * within that cell. The reduction is exact, so a result never depends on earlier lookups.
+ * A lookup reduces the map data to the few border edges and sites that matter within its cell, and
+ * later lookups in that cell reuse them. The reduction is exact, so the cache never affects a result.
  */
 export function createPointLocator(
   mapData: MapData,
@@ -33,47 +33,77 @@ export function createPointLocator(
   );
   const createRegionResolver = createSiteLocator(mapData, cityTable);
   const cellResolvers = new Map<number, Resolver<PointLocation>>();
+  let lastMissedTileKey = -1;
 
-  function createNodeResolver(
+  function createCellResolver(
     node: BoundaryNode,
-    row: number,
-    column: number
+    west: number,
+    south: number,
+    size: number
   ): Resolver<PointLocation> {
     if (typeof node === 'number') {
       const center = toVector(
-        (row + 0.5) / CELLS_PER_DEGREE - 90,
-        (column + 0.5) / CELLS_PER_DEGREE - 180
+        (south + size / 2) / TILE_SIZE - 90,
+        (west + size / 2) / TILE_SIZE - 180
       );
-      return createRegionResolver(node, center, CELL_RADIUS_KM);
+      return createRegionResolver(
+        node,
+        center,
+        size * HALF_DIAGONAL_KM_PER_UNIT
+      );
     }
 
-    const west = (column % CELLS_PER_DEGREE) * CELL_SIZE;
-    const south = (row % CELLS_PER_DEGREE) * CELL_SIZE;
-    const { edges, mayCrossCell } = findCellEdges(
-      node.rings,
-      west,
-      south,
-      CELL_SIZE
-    );
+    const xInTile = west % TILE_SIZE;
+    const yInTile = south % TILE_SIZE;
+    const { edges, mayCrossCell } = findCellEdges(node, xInTile, yInTile, size);
     if (!mayCrossCell) {
-      const child = isInsideEdges(edges, west, south)
+      const child = isInsideEdges(edges, xInTile, yInTile)
         ? node.inside
         : node.outside;
-      return createNodeResolver(child, row, column);
+      return createCellResolver(child, west, south, size);
     }
 
-    const tileWest = Math.floor(column / CELLS_PER_DEGREE) - 180;
-    const tileSouth = Math.floor(row / CELLS_PER_DEGREE) - 90;
-    const resolveInside = createNodeResolver(node.inside, row, column);
-    const resolveOutside = createNodeResolver(node.outside, row, column);
-    return (lat, lon) =>
-      isInsideEdges(
-        edges,
-        (lon - tileWest) * BOUNDARY_UNITS_PER_DEGREE,
-        (lat - tileSouth) * BOUNDARY_UNITS_PER_DEGREE
-      )
-        ? resolveInside(lat, lon)
-        : resolveOutside(lat, lon);
+    let resolveInside: Resolver<PointLocation> | undefined;
+    let resolveOutside: Resolver<PointLocation> | undefined;
+    return (lat, lon) => {
+      const x = (lon + 180) * TILE_SIZE - (west - xInTile);
+      const y = (lat + 90) * TILE_SIZE - (south - yInTile);
+      const resolveLocation = isInsideEdges(edges, x, y)
+        ? (resolveInside ??= createCellResolver(node.inside, west, south, size))
+        : (resolveOutside ??= createCellResolver(
+            node.outside,
+            west,
+            south,
+            size
+          ));
+      return resolveLocation(lat, lon);
+    };
+  }
+
+  function handleCacheMiss(
+    x: number,
+    y: number,
+    cellKey: number
+  ): Resolver<PointLocation> {
+    const row = (y / TILE_SIZE) | 0;
+    const column = (x / TILE_SIZE) | 0;
+    const tile = getTile(row, column);
+    const tileKey = row * 360 + column;
+    if (tileKey !== lastMissedTileKey) {
+      // Scattered lookups never reuse a cell, and the smallest cell is the cheapest to prepare.
+      lastMissedTileKey = tileKey;
+      return createCellResolver(tile, x, y, 1);
+    }
+
+    if (cellResolvers.size === MAX_CACHED_CELLS) cellResolvers.clear();
+    const resolveLocation = createCellResolver(
+      tile,
+      x - (x % CELL_SIZE),
+      y - (y % CELL_SIZE),
+      CELL_SIZE
+    );
+    cellResolvers.set(cellKey, resolveLocation);
+    return resolveLocation;
   }
 
   return (lat, lon) => {
@@ -81,22 +111,15 @@ export function createPointLocator(
       throw new RangeError(
         `lat must be in [-90, 90] and lon in [-180, 180], got ${lat}, ${lon}`
       );
-    let row = ((lat + 90) * CELLS_PER_DEGREE) | 0;
-    let column = ((lon + 180) * CELLS_PER_DEGREE) | 0;
-    if (row === ROW_COUNT) row--;
-    if (column === COLUMN_COUNT) column--;
-
-    const cellKey = row * COLUMN_COUNT + column;
-    let resolveLocation = cellResolvers.get(cellKey);
-    if (resolveLocation === undefined) {
-      if (cellResolvers.size === MAX_CACHED_CELLS) cellResolvers.clear();
-      const tile = getTile(
-        (row / CELLS_PER_DEGREE) | 0,
-        (column / CELLS_PER_DEGREE) | 0
-      );
-      resolveLocation = createNodeResolver(tile, row, column);
-      cellResolvers.set(cellKey, resolveLocation);
-    }
-    return resolveLocation(lat, lon);
+    let x = ((lon + 180) * TILE_SIZE) | 0;
+    let y = ((lat + 90) * TILE_SIZE) | 0;
+    if (x > MAX_X) x = MAX_X;
+    if (y > MAX_Y) y = MAX_Y;
+    const cellKey =
+      ((y / CELL_SIZE) | 0) * CELLS_PER_ROW + ((x / CELL_SIZE) | 0);
+    return (cellResolvers.get(cellKey) ?? handleCacheMiss(x, y, cellKey))(
+      lat,
+      lon
+    );
   };
 }

@@ -1,3 +1,4 @@
+import { decodeZigzag } from '../lib/integer-codec';
 import { memoizeByIndex } from '../lib/memoize-by-index';
 import type { CityTable } from './city-table';
 import type { MapData } from './map-data';
@@ -6,7 +7,7 @@ import {
   buildSiteTree,
   findCandidateSites,
   selectSite,
-  type SiteTree,
+  type Site,
   toVector,
   type Vector,
 } from './site-tree';
@@ -14,25 +15,19 @@ import type { PointLocation } from './types';
 
 export type Resolver<Value> = (lat: number, lon: number) => Value;
 
-/** A value that holds for a whole area, or a function of the position within it. */
-type AreaValue<Value> = Value | Resolver<Value>;
-
-interface SiteLayer<Value> {
-  tree: SiteTree;
-  getValue: (siteIndex: number) => Value;
-}
-
+/** Returns the value that holds for the whole area, or else a function of the position within it. */
 function restrictToArea<Value extends number | string>(
-  { tree, getValue }: SiteLayer<Value>,
+  root: Site<Value>,
   center: Vector,
   radiusKm: number
-): AreaValue<Value> {
-  const siteIndices = findCandidateSites(tree, center, radiusKm);
-  if (siteIndices.length === 1) return getValue(siteIndices[0]);
-  const values = siteIndices.map(getValue);
-  if (values.every((value) => value === values[0])) return values[0];
-  return (lat, lon) =>
-    values[selectSite(tree, siteIndices, toVector(lat, lon))];
+): Value | Resolver<Value> {
+  if (root.lower === null) return root.value;
+  const sites = findCandidateSites(root, center, radiusKm);
+  const { value } = sites[0];
+  for (let index = 1; index < sites.length; index++)
+    if (sites[index].value !== value)
+      return (lat, lon) => selectSite(sites, toVector(lat, lon)).value;
+  return value;
 }
 
 /** Returns a function that resolves the city and the time zone for a small area of a known region. */
@@ -40,27 +35,32 @@ export function createSiteLocator(
   { catalog, zones }: MapData,
   cityTable: CityTable
 ) {
+  function buildCityTree(regionIndex: number): Site<number> | null {
+    const table = cityTable.getSites(regionIndex);
+    if (table.length === 0) return null;
+    return buildSiteTree(table, (siteIndex) =>
+      cityTable.getId(
+        regionIndex,
+        siteIndex + decodeZigzag(table[siteIndex * SITE_STRIDE + SITE_VALUE])
+      )
+    );
+  }
+
+  function buildZoneTree(regionIndex: number): Site<string> {
+    const table = decodeSiteTable(zones.sites[regionIndex]);
+    return buildSiteTree(
+      table,
+      (siteIndex) => zones.ids[table[siteIndex * SITE_STRIDE + SITE_VALUE]]
+    );
+  }
+
   const getRegionSites = memoizeByIndex((regionIndex) => {
     const regionCode = catalog.regionCodes.at(regionIndex) ?? null;
-    const citySites =
-      regionCode === null ? null : cityTable.getSites(regionIndex);
-    const zoneSites = decodeSiteTable(zones.sites[regionIndex]);
-    const getZoneId = (siteIndex: number) =>
-      zones.ids[zoneSites[siteIndex * SITE_STRIDE + SITE_VALUE]];
     return {
       regionCode,
       countryCode: regionCode?.slice(0, 2) ?? null,
-      cityLayer: citySites?.length
-        ? {
-            tree: buildSiteTree(citySites),
-            getValue: (siteIndex: number) =>
-              cityTable.getOwnerId(regionIndex, siteIndex),
-          }
-        : null,
-      zoneLayer:
-        zoneSites.length === SITE_STRIDE
-          ? getZoneId(0)
-          : { tree: buildSiteTree(zoneSites), getValue: getZoneId },
+      cityTree: regionCode === null ? null : buildCityTree(regionIndex),
+      zoneTree: buildZoneTree(regionIndex),
     };
   });
 
@@ -69,13 +69,10 @@ export function createSiteLocator(
     center: Vector,
     radiusKm: number
   ): Resolver<PointLocation> => {
-    const { countryCode, regionCode, cityLayer, zoneLayer } =
+    const { countryCode, regionCode, cityTree, zoneTree } =
       getRegionSites(regionIndex);
-    const city = cityLayer && restrictToArea(cityLayer, center, radiusKm);
-    const zone =
-      typeof zoneLayer === 'string'
-        ? zoneLayer
-        : restrictToArea(zoneLayer, center, radiusKm);
+    const city = cityTree && restrictToArea(cityTree, center, radiusKm);
+    const zone = restrictToArea(zoneTree, center, radiusKm);
     return (lat, lon) => ({
       countryCode,
       regionCode,

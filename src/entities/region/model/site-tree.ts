@@ -10,150 +10,177 @@ import {
   type SiteTable,
 } from './site-table';
 
-const DISTANCE_OFFSET_KM = 1;
-const POPULATION_OFFSET = 500;
-const POPULATION_EXPONENT = 0.35;
+/** Lengths are integers in this unit, because an interpreter boxes every other number. */
+const UNITS_PER_KM = 100;
+const EARTH_RADIUS = EARTH_RADIUS_KM * UNITS_PER_KM;
+/** Truncating two vectors changes their distance by less than this. */
+const ROUNDING_ERROR = 4;
+/** Keeps a village from winning right next to the center of a large city. */
+const DISTANCE_OFFSET = 1 * UNITS_PER_KM;
+const POPULATION_OFFSET = 1000;
+const MILLION_CITY_RADIUS_KM = 12;
+const RADIUS_EXPONENT = 0.4;
+const OUTSKIRTS_EXPONENT = 0.3;
 
-/** A node holds x, y and z, followed by these fields. */
-const COST_PER_KM = 3;
-const SUBTREE_MIN_COST_PER_KM = 4;
-const SPLIT_AXIS = 5;
-const NODE_STRIDE = 6;
+const { cos, sin, sqrt } = Math;
 
-const { cos, min, sin, sqrt } = Math;
-
-/** Earth-centered kilometers, in which the antimeridian and the poles are not special. */
+/** Earth-centered coordinates, in which the antimeridian and the poles are not special. */
 export type Vector = [x: number, y: number, z: number];
 
-/** A k-d tree in which the root of a range of nodes is its middle node. The site with the least cost wins. */
-export type SiteTree = Float32Array;
+/** A node of a k-d tree. At any position, the site with the least cost wins. */
+export interface Site<Value> {
+  value: Value;
+  x: number;
+  y: number;
+  z: number;
+  radius: number;
+  /** The distance beyond `radius` that costs as much as `radius` does within. */
+  outskirts: number;
+  splitAxis: number;
+  lower: Site<Value> | null;
+  upper: Site<Value> | null;
+  /** The site of the subtree with the greatest radius, unless it is this one. */
+  largest: Site<Value> | null;
+}
 
 export function toVector(lat: number, lon: number): Vector {
   const latRadians = lat * RADIANS_PER_DEGREE;
   const lonRadians = lon * RADIANS_PER_DEGREE;
-  const parallelRadius = EARTH_RADIUS_KM * cos(latRadians);
+  const parallelRadius = EARTH_RADIUS * cos(latRadians);
   return [
-    parallelRadius * cos(lonRadians),
-    parallelRadius * sin(lonRadians),
-    EARTH_RADIUS_KM * sin(latRadians),
+    (parallelRadius * cos(lonRadians)) | 0,
+    (parallelRadius * sin(lonRadians)) | 0,
+    (EARTH_RADIUS * sin(latRadians)) | 0,
   ];
 }
 
-function getCostPerKm(population: number): number {
-  return (population + POPULATION_OFFSET) ** -POPULATION_EXPONENT;
+export function estimateCityRadiusKm(population: number): number {
+  return (
+    MILLION_CITY_RADIUS_KM *
+    ((population + POPULATION_OFFSET) / 1e6) ** RADIUS_EXPONENT
+  );
 }
 
-/** A larger city reaches farther. Among sites of equal population, the nearest has the least cost. */
-export function getSiteCost(distanceKm: number, population: number): number {
-  return (distanceKm + DISTANCE_OFFSET_KM) * getCostPerKm(population);
+/**
+ * Zero at the radius of the site, and steeper beyond it, so that a large city wins its suburbs but
+ * not the countryside. Among sites of equal population, the nearest has the least cost.
+ */
+function getCost(site: Site<unknown>, distance: number): number {
+  const excess = distance + DISTANCE_OFFSET - site.radius;
+  return excess / (excess < 0 ? site.radius : site.outskirts);
 }
 
-export function buildSiteTree(table: SiteTable): SiteTree {
-  const siteCount = table.length / SITE_STRIDE;
-  const tree = new Float32Array(siteCount * NODE_STRIDE);
-
-  function buildRange(start: number, end: number): number {
-    const siteIndex = (start + end) >> 1;
-    const row = siteIndex * SITE_STRIDE;
-    const node = siteIndex * NODE_STRIDE;
+/** In `table`, which must not be empty, the root of a range of sites is its middle one. */
+export function buildSiteTree<Value>(
+  table: SiteTable,
+  getValue: (siteIndex: number) => Value
+): Site<Value> {
+  function buildRange(start: number, end: number): Site<Value> {
+    const middle = (start + end) >> 1;
+    const row = middle * SITE_STRIDE;
     const vector = toVector(
       table[row + SITE_LAT] / POSITION_UNITS_PER_DEGREE,
       table[row + SITE_LON] / POSITION_UNITS_PER_DEGREE
     );
-    tree[node] = vector[0];
-    tree[node + 1] = vector[1];
-    tree[node + 2] = vector[2];
-    tree[node + COST_PER_KM] = getCostPerKm(table[row + SITE_POPULATION]);
-    tree[node + SPLIT_AXIS] = table[row + SITE_SPLIT_AXIS];
-    return (tree[node + SUBTREE_MIN_COST_PER_KM] = min(
-      tree[node + COST_PER_KM],
-      start < siteIndex ? buildRange(start, siteIndex) : Infinity,
-      siteIndex + 1 < end ? buildRange(siteIndex + 1, end) : Infinity
-    ));
+    const radius =
+      (estimateCityRadiusKm(table[row + SITE_POPULATION]) * UNITS_PER_KM) | 0;
+    const lower = start < middle ? buildRange(start, middle) : null;
+    const upper = middle + 1 < end ? buildRange(middle + 1, end) : null;
+    let largest = lower?.largest ?? lower;
+    const largestUpper = upper?.largest ?? upper;
+    if (largest && largestUpper && largestUpper.radius > largest.radius)
+      largest = largestUpper;
+    return {
+      value: getValue(middle),
+      x: vector[0],
+      y: vector[1],
+      z: vector[2],
+      radius,
+      outskirts:
+        ((radius / UNITS_PER_KM) ** OUTSKIRTS_EXPONENT * UNITS_PER_KM) | 0,
+      splitAxis: table[row + SITE_SPLIT_AXIS],
+      lower,
+      upper,
+      largest: largest && largest.radius > radius ? largest : null,
+    };
   }
 
-  if (siteCount > 0) buildRange(0, siteCount);
-  return tree;
+  return buildRange(0, table.length / SITE_STRIDE);
 }
 
-/** Returns the indices of all sites that may win somewhere within `radiusKm` of `center`. */
-export function findCandidateSites(
-  tree: SiteTree,
+/** Returns all sites that may win somewhere within `marginKm` of `center`. */
+export function findCandidateSites<Value>(
+  root: Site<Value>,
   center: Vector,
-  radiusKm: number
-): number[] {
+  marginKm: number
+): Site<Value>[] {
   const x = center[0];
   const y = center[1];
   const z = center[2];
-  const siteIndices: number[] = [];
+  const margin = ((marginKm * UNITS_PER_KM) | 0) + ROUNDING_ERROR;
+  const sites: Site<Value>[] = [];
   const minCosts: number[] = [];
   let costLimit = Infinity;
 
-  /** `gapKm` is a lower bound of the distance from `center` to the sites of the range. */
-  function visitRange(start: number, end: number, gapKm: number): void {
-    while (start < end) {
-      const siteIndex = (start + end) >> 1;
-      const node = siteIndex * NODE_STRIDE;
-      const reachKm =
-        DISTANCE_OFFSET_KM + (gapKm > radiusKm ? gapKm - radiusKm : 0);
-      if (reachKm * tree[node + SUBTREE_MIN_COST_PER_KM] > costLimit) return;
+  /** The gaps are the distances along each axis from `center` to the box of the subtree. */
+  function visitSubtree(
+    site: Site<Value>,
+    gapX: number,
+    gapY: number,
+    gapZ: number
+  ): void {
+    const { splitAxis } = site;
+    const planeOffset =
+      splitAxis === 0 ? x - site.x : splitAxis === 1 ? y - site.y : z - site.z;
+    const near = planeOffset < 0 ? site.lower : site.upper;
+    const far = planeOffset < 0 ? site.upper : site.lower;
+    if (near) visitSubtree(near, gapX, gapY, gapZ);
 
-      const dx = x - tree[node];
-      const dy = y - tree[node + 1];
-      const dz = z - tree[node + 2];
-      const distanceKm = sqrt(dx * dx + dy * dy + dz * dz);
-      const costPerKm = tree[node + COST_PER_KM];
-      const minDistanceKm = distanceKm > radiusKm ? distanceKm - radiusKm : 0;
-      const minCost = (minDistanceKm + DISTANCE_OFFSET_KM) * costPerKm;
-      if (minCost <= costLimit) {
-        siteIndices.push(siteIndex);
-        minCosts.push(minCost);
-        const maxCost =
-          (distanceKm + radiusKm + DISTANCE_OFFSET_KM) * costPerKm;
-        if (maxCost < costLimit) costLimit = maxCost;
-      }
-
-      const axis = tree[node + SPLIT_AXIS];
-      const planeOffsetKm = axis === 0 ? dx : axis === 1 ? dy : dz;
-      if (planeOffsetKm < 0) {
-        if (start < siteIndex) visitRange(start, siteIndex, gapKm);
-        start = siteIndex + 1;
-        if (-planeOffsetKm > gapKm) gapKm = -planeOffsetKm;
-      } else {
-        if (siteIndex + 1 < end) visitRange(siteIndex + 1, end, gapKm);
-        end = siteIndex;
-        if (planeOffsetKm > gapKm) gapKm = planeOffsetKm;
-      }
+    if (far) {
+      if (splitAxis === 0) gapX = planeOffset;
+      else if (splitAxis === 1) gapY = planeOffset;
+      else gapZ = planeOffset;
+      const gap = (sqrt(gapX * gapX + gapY * gapY + gapZ * gapZ) | 0) - margin;
+      if (gap > 0 && getCost(site.largest ?? site, gap) > costLimit) return;
     }
+
+    const dx = x - site.x;
+    const dy = y - site.y;
+    const dz = z - site.z;
+    const distance = sqrt(dx * dx + dy * dy + dz * dz) | 0;
+    const minCost = getCost(site, distance > margin ? distance - margin : 0);
+    if (minCost <= costLimit) {
+      sites.push(site);
+      minCosts.push(minCost);
+      const maxCost = getCost(site, distance + margin);
+      if (maxCost < costLimit) costLimit = maxCost;
+    }
+    if (far) visitSubtree(far, gapX, gapY, gapZ);
   }
 
-  visitRange(0, tree.length / NODE_STRIDE, 0);
-  return siteIndices.filter((_, index) => minCosts[index] <= costLimit);
+  visitSubtree(root, 0, 0, 0);
+  return sites.length === 1
+    ? sites
+    : sites.filter((_, index) => minCosts[index] <= costLimit);
 }
 
-/** Returns the index, within `siteIndices`, of the site with the least cost at `position`. */
-export function selectSite(
-  tree: SiteTree,
-  siteIndices: readonly number[],
+/** The result does not depend on the order of `sites`. */
+export function selectSite<Value>(
+  sites: readonly Site<Value>[],
   position: Vector
-): number {
-  const x = position[0];
-  const y = position[1];
-  const z = position[2];
-  let bestIndex = 0;
+): Site<Value> {
+  let bestSite = sites[0];
   let bestCost = Infinity;
-  for (let index = 0; index < siteIndices.length; index++) {
-    const node = siteIndices[index] * NODE_STRIDE;
-    const dx = x - tree[node];
-    const dy = y - tree[node + 1];
-    const dz = z - tree[node + 2];
-    const cost =
-      (sqrt(dx * dx + dy * dy + dz * dz) + DISTANCE_OFFSET_KM) *
-      tree[node + COST_PER_KM];
-    if (cost < bestCost) {
+  for (let index = 0; index < sites.length; index++) {
+    const site = sites[index];
+    const dx = position[0] - site.x;
+    const dy = position[1] - site.y;
+    const dz = position[2] - site.z;
+    const cost = getCost(site, sqrt(dx * dx + dy * dy + dz * dz) | 0);
+    if (cost < bestCost || (cost === bestCost && site.value < bestSite.value)) {
       bestCost = cost;
-      bestIndex = index;
+      bestSite = site;
     }
   }
-  return bestIndex;
+  return bestSite;
 }
