@@ -27,4 +27,4 @@ program
   )
   .action(generateMapData)
   .parseAsync()
-  .catch((error: Error) => program.error(error.stack ?? error.message));
+  .catch((error: Error) => program.error(error.message));

@@ -3,6 +3,7 @@ import groupBy from 'lodash/groupBy';
 
 import type { Coordinates } from '@/shared/lib/geo';
 
+import { createBorderFinder } from '../geometry/borders';
 import {
   getLonScale,
   intersectPaths,
@@ -11,10 +12,10 @@ import {
 } from '../geometry/paths';
 import { createPointIndex, measureKm } from '../geometry/point-index';
 import {
+  getCountryCode,
+  groupByCountry,
   partitionByNearest,
-  type RegionPoint,
   type RegionShape,
-  sampleOutline,
 } from '../geometry/region-shapes';
 import {
   createTileIndex,
@@ -22,12 +23,16 @@ import {
   getTilePaths,
   type Tile,
   TILE_RADIUS_KM,
-  type TileIndex,
 } from '../geometry/tiles';
+import type { ReferencePoint } from '../regions/reference-points';
 import { MAX_BORDER_ERROR_KM } from '../regions/repair-land';
+import type { Geography } from './zone-regions';
 
-/** A town center is rarely closer to the border of its region than this. */
-const POINT_MARGIN_KM = 1.5;
+const DISC_VERTEX_COUNT = 16;
+
+interface Claim extends ReferencePoint {
+  discs: RegionShape[];
+}
 
 function toDisc(
   regionCode: string,
@@ -38,59 +43,70 @@ function toDisc(
   return {
     regionCode,
     paths: [
-      ellipse(toPoint(center), radius / getLonScale(center.lat), radius, 8),
+      ellipse(
+        toPoint(center),
+        radius / getLonScale(center.lat),
+        radius,
+        DISC_VERTEX_COUNT
+      ),
     ],
   };
 }
 
-/**
- * Returns, per tile, the areas that points of a known region claim from the polygons: a margin
- * around each point, and a bulge of the border toward each point that lies on its wrong side.
- */
-export function createPatchFinder(
-  land: RegionShape[],
-  landIndex: TileIndex<RegionShape>,
-  points: RegionPoint[]
-): (tile: Tile, regionCodes: ReadonlySet<string>) => RegionShape[] {
-  const landByRegion = groupBy(land, 'regionCode');
-  const bulges = Object.entries(groupBy(points, 'regionCode')).flatMap(
-    ([regionCode, members]) => {
-      const misplacedPoints = members.filter((point) =>
-        landIndex.listAt(point).some((shape) => shape.regionCode !== regionCode)
-      );
-      if (misplacedPoints.length === 0) return [];
-      const outlineIndex = createPointIndex(
-        landByRegion[regionCode]?.flatMap(sampleOutline) ?? []
-      );
-      return misplacedPoints.flatMap((point) =>
-        outlineIndex
-          .findNearest(point, 1, MAX_BORDER_ERROR_KM)
-          .map((vertex) =>
-            toDisc(
-              regionCode,
-              vertex,
-              measureKm(point, vertex) + POINT_MARGIN_KM
-            )
-          )
-      );
+/** Each point claims a margin around itself. One on the wrong side of a border also claims a bulge of that border. */
+function listClaims(
+  { land, landIndex }: Geography,
+  points: ReferencePoint[]
+): Claim[] {
+  const landByCountry = groupByCountry(land);
+  return Object.entries(groupByCountry(points)).flatMap(
+    ([countryCode, countryPoints]) => {
+      const findBorder = createBorderFinder(landByCountry[countryCode]);
+      return countryPoints.flatMap((point) => {
+        const { regionCode, marginKm, isReliable } = point;
+        const polygon = landIndex
+          .listAt(point)
+          .find((shape) => getCountryCode(shape.regionCode) === countryCode);
+        const margin = toDisc(regionCode, point, marginKm);
+        if (!polygon) return [{ ...point, discs: [margin] }];
+        if (polygon.regionCode === regionCode)
+          return [
+            { ...point, discs: findBorder(point, marginKm) ? [margin] : [] },
+          ];
+
+        const border = findBorder(point, MAX_BORDER_ERROR_KM);
+        if (!border) return isReliable ? [{ ...point, discs: [margin] }] : [];
+        const bulge = toDisc(
+          regionCode,
+          border,
+          measureKm(point, border) + marginKm / 2
+        );
+        return [{ ...point, discs: [margin, bulge] }];
+      });
     }
   );
-  const margins = points.map((point) =>
-    toDisc(point.regionCode, point, POINT_MARGIN_KM)
-  );
-  const discIndex = createTileIndex([...bulges, ...margins]);
-  const pointIndex = createPointIndex(points);
+}
+
+/** Returns, per tile, the areas that reference points take from the polygons. The nearest point wins where claims overlap. */
+export function createPatchFinder(
+  geography: Geography,
+  points: ReferencePoint[]
+): (tile: Tile, regionCodes: ReadonlySet<string>) => RegionShape[] {
+  const claims = listClaims(geography, points);
+  const claimIndex = createPointIndex(claims);
+  const discIndex = createTileIndex(claims.flatMap(({ discs }) => discs));
 
   return (tile, regionCodes) => {
-    const seeds = pointIndex
+    const discs = groupBy(discIndex.listInTile(tile), 'regionCode');
+    if (!Object.keys(discs).some((regionCode) => regionCodes.has(regionCode)))
+      return [];
+    const seeds = claimIndex
       .findNearest(
         getTileCenter(tile),
         Infinity,
-        TILE_RADIUS_KM + MAX_BORDER_ERROR_KM
+        TILE_RADIUS_KM + 3 * MAX_BORDER_ERROR_KM
       )
       .filter(({ regionCode }) => regionCodes.has(regionCode));
-    if (seeds.length === 0) return [];
-    const discs = groupBy(discIndex.listInTile(tile), 'regionCode');
     return partitionByNearest(getTilePaths(tile), seeds).map(
       ({ regionCode, paths }) => ({
         regionCode,

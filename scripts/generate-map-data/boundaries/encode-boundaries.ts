@@ -30,8 +30,8 @@ import {
 } from '../geometry/tiles';
 
 const TOLERANCES_KM = {
-  inhabited: { sea: 0.6, country: 0.015, region: 0.08 },
-  uninhabited: { sea: 0.6, country: 0.06, region: 0.25 },
+  inhabited: { sea: 0.8, country: 0.02, region: 0.1 },
+  uninhabited: { sea: 1, country: 0.1, region: 0.4 },
 };
 const MIN_SEA_WIDTH_KM = 3;
 const UNITS_PER_BOUNDARY_UNIT = UNITS_PER_DEGREE / BOUNDARY_UNITS_PER_DEGREE;

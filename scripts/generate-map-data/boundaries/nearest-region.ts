@@ -1,13 +1,13 @@
 import { getBoundsPaths, type Paths64, Rect64Utils } from 'clipper2-ts';
-import compact from 'lodash/compact';
+
 import groupBy from 'lodash/groupBy';
 import memoize from 'lodash/memoize';
-import uniqBy from 'lodash/uniqBy';
 
+import { createSharedVertexTest } from '../geometry/borders';
 import { toCoordinates } from '../geometry/paths';
 import { createPointIndex, measureKm } from '../geometry/point-index';
 import {
-  getCountryCode,
+  groupByCountry,
   listVertices,
   partitionByNearest,
   type RegionPoint,
@@ -16,16 +16,15 @@ import {
 
 /** Drops the vertices of inner borders, which are equally near to two regions. */
 function listOuterVertices(countryLand: RegionShape[]): RegionPoint[] {
-  const vertices = new Map<string, RegionPoint | null>();
-  for (const vertex of countryLand.flatMap(listVertices)) {
-    const key = `${vertex.lat} ${vertex.lon}`;
-    vertices.set(key, vertices.has(key) ? null : vertex);
-  }
-  // An enclave has no outer vertex, and each region needs a seed.
-  const firstVertices = uniqBy(countryLand, 'regionCode').map(
-    (shape) => listVertices(shape)[0]
-  );
-  return [...compact([...vertices.values()]), ...firstVertices];
+  const isShared = createSharedVertexTest(countryLand);
+  return countryLand.flatMap(({ regionCode, paths }) => {
+    const outerVertices = paths.flat().filter((vertex) => !isShared(vertex));
+    // An inland region has no outer vertex, but each region needs a seed.
+    return listVertices({
+      regionCode,
+      paths: [outerVertices.length > 0 ? outerVertices : [paths[0][0]]],
+    });
+  });
 }
 
 /** Returns a function that gives each part of `paths` to the nearest of `regionCodes`. */
@@ -33,11 +32,11 @@ export function createNearestRegionPartitioner(
   land: RegionShape[],
   points: RegionPoint[]
 ): (paths: Paths64, regionCodes: ReadonlySet<string>) => RegionShape[] {
-  const landByCountry = groupBy(land, ({ regionCode }) =>
-    getCountryCode(regionCode)
-  );
   const seedsByRegion = groupBy(
-    [...Object.values(landByCountry).flatMap(listOuterVertices), ...points],
+    [
+      ...Object.values(groupByCountry(land)).flatMap(listOuterVertices),
+      ...points,
+    ],
     'regionCode'
   );
   const getSeedIndex = memoize((regionCodes: ReadonlySet<string>) =>

@@ -6,12 +6,9 @@ import {
   removeSlivers,
   subtractPaths,
 } from '../geometry/paths';
-import {
-  type RegionPoint,
-  type RegionShape,
-  uniteByRegion,
-} from '../geometry/region-shapes';
+import { type RegionShape, uniteByRegion } from '../geometry/region-shapes';
 import { type Tile, type TileIndex, toTileIndex } from '../geometry/tiles';
+import type { ReferencePoint } from '../regions/reference-points';
 import { createPatchFinder } from './border-patches';
 import { createNearestRegionPartitioner } from './nearest-region';
 import { createTerritoryFinder, type Territory } from './territories';
@@ -23,11 +20,11 @@ const SEAM_WIDTH_KM = 0.004;
 /** Divides all land and coastal water among the regions. What remains is open sea. */
 export function buildRegionAreas(
   geography: Geography,
-  points: RegionPoint[]
+  points: ReferencePoint[]
 ): TileIndex<RegionShape> {
   const { land, landIndex } = geography;
   const findTerritories = createTerritoryFinder(geography);
-  const findPatches = createPatchFinder(land, landIndex, points);
+  const findPatches = createPatchFinder(geography, points);
   const partitionByNearestRegion = createNearestRegionPartitioner(land, points);
 
   /** In order of priority: patches, polygons, proximity. */

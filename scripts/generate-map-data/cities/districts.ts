@@ -1,7 +1,8 @@
 import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
 
 import {
-  getSiteCost,
+  estimateCityRadiusKm,
   type NamedPlace,
   toSearchKey,
 } from '@/entities/region/index.domain';
@@ -13,7 +14,7 @@ import type { CitySite } from './city-site';
 
 const CORRECTED_DIVISIONS = new Map(Object.entries(corrections.divisions));
 const SECTION_FEATURE_CODES = ['PPLX', 'PPLA5'];
-const MIN_OWNER_POPULATION = 20_000;
+const MIN_OWNER_POPULATION = 5000;
 /** A first-level or second-level division named after a smaller city is a county, not the city. */
 const MIN_METROPOLIS_POPULATION = 250_000;
 const MUNICIPAL_LEVEL = 3;
@@ -25,9 +26,13 @@ export interface PlaceSite extends CitySite {
   featureCode: string;
 }
 
-/** 13 km for a million people. */
-function getUrbanRadiusKm({ population }: CitySite): number {
-  return 1 + 0.012 * Math.sqrt(population);
+function isSection({ featureCode }: PlaceSite): boolean {
+  return SECTION_FEATURE_CODES.includes(featureCode);
+}
+
+/** The distance of `site` from `city`, in radii of that city. */
+function getRelativeDistance(site: CitySite, city: CitySite): number {
+  return measureKm(site, city) / estimateCityRadiusKm(city.population);
 }
 
 /** The GeoNames division that is the municipality of `city`, if there is one. */
@@ -74,10 +79,10 @@ function createDistrictTest(
     (site.adminCodes.includes(municipalCode) ||
       (countryCode !== 'US' &&
         namePrefixes.some((prefix) => `${site.name} `.startsWith(prefix)))) &&
-    measureKm(site, city) <= getUrbanRadiusKm(city);
+    getRelativeDistance(site, city) <= 1;
 }
 
-/** Sets the `owner` of each district among `sites`, which are those of one region, largest first. */
+/** Sets the `owner` of each district among `sites`, which are those of one region. */
 export function assignOwners(
   sites: PlaceSite[],
   adminNames: Map<string, string>
@@ -86,17 +91,19 @@ export function assignOwners(
     city: PlaceSite;
     isDistrict: (site: PlaceSite) => boolean;
   }[] = [];
-  for (const site of sites) {
+  // Sections come last, because some of them carry the population of the whole city.
+  for (const site of sortBy(
+    sites,
+    isSection,
+    ({ population }) => -population
+  )) {
     let candidates = cities.filter(({ isDistrict }) => isDistrict(site));
-    if (
-      candidates.length === 0 &&
-      SECTION_FEATURE_CODES.includes(site.featureCode)
-    )
+    if (candidates.length === 0 && isSection(site))
       candidates = cities.filter(
-        ({ city }) => measureKm(site, city) <= getUrbanRadiusKm(city)
+        ({ city }) => getRelativeDistance(site, city) <= 1
       );
     site.owner = minBy(candidates, ({ city }) =>
-      getSiteCost(measureKm(site, city), city.population)
+      getRelativeDistance(site, city)
     )?.city;
     if (!site.owner && site.population >= MIN_OWNER_POPULATION)
       cities.push({

@@ -7,7 +7,7 @@ import { toRomaji } from 'wanakana';
 
 import { toSearchKey } from '@/entities/region/index.domain';
 
-import corrections from '../corrections/cities.json';
+import corrections from '../corrections/municipalities.json';
 import { measureKm } from '../geometry/point-index';
 import { toNamedPlace } from '../names';
 import type { LabelledPlace } from '../regions/label-places';
@@ -21,7 +21,7 @@ const MAX_CENTER_ERROR_KM = 25;
 /** By the last character of the name, for municipalities whose population GeoNames lacks. */
 const TYPICAL_POPULATIONS: Record<string, number> = {
   区: 300_000,
-  市: 60_000,
+  市: 50_000,
   町: 10_000,
   村: 3000,
 };
@@ -29,10 +29,13 @@ const TYPICAL_POPULATIONS: Record<string, number> = {
 const MIN_SITE_SPACING_KM = 1.5;
 const MAX_OUTLYING_POPULATION = 150_000;
 const CORRECTED_CENTERS = new Map(
-  Object.entries(corrections.municipalityCenters).map(
-    ([jisCode, [lat, lon]]) => [jisCode, { lat, lon }]
-  )
+  Object.entries(corrections.centers).map(([jisCode, [lat, lon]]) => [
+    jisCode,
+    { lat, lon },
+  ])
 );
+const CORRECTED_POPULATIONS = new Map(Object.entries(corrections.populations));
+const CORRECTED_NAMES = new Map(Object.entries(corrections.englishNames));
 const TZ_ID = 'Asia/Tokyo';
 
 /** The 23 special wards, which form no municipality. Positioned at Tokyo Station; 2020 census. */
@@ -102,17 +105,18 @@ function toMunicipalitySite(
     lon: position.lon,
     population:
       mainPlace?.details?.population ||
+      CORRECTED_POPULATIONS.get(japaneseName) ||
       TYPICAL_POPULATIONS[japaneseName.slice(-1)],
     elevationM: nearestPlace?.details?.elevationM ?? null,
     tzId: TZ_ID,
     jisCode,
     romajiKey,
     owner: japaneseName.endsWith('区') ? TOKYO : undefined,
-    names: toNamedPlace(capitalize(toSearchKey(englishName)), japaneseName, [
-      japaneseName.slice(0, -1),
-      shortReading,
-      reading,
-    ]),
+    names: toNamedPlace(
+      CORRECTED_NAMES.get(japaneseName) ?? capitalize(toSearchKey(englishName)),
+      japaneseName,
+      [japaneseName.slice(0, -1), shortReading, reading]
+    ),
   };
 }
 

@@ -1,6 +1,5 @@
 import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
-import sortBy from 'lodash/sortBy';
 
 import { decodeNames, type NamedPlace } from '@/entities/region/index.domain';
 
@@ -16,24 +15,32 @@ const CORRECTED_NAMES = new Map(Object.entries(corrections.names));
 /** Historical, abandoned and destroyed places. */
 const EXCLUDED_FEATURE_CODES = ['PPLH', 'PPLQ', 'PPLW'];
 const KATAKANA_NAME = /^[ァ-ヴー・＝=]+$/;
-const JAPANESE_CITY_SUFFIX = /(?<=..)(特別自治|特別|広域|直轄)?市$/;
+/** Administrative titles, which travelers leave out. */
+const JAPANESE_AFFIX =
+  /^テーサバーン.*?・|(?<=..)((特別自治|特別|広域|直轄)?市|郡)$/;
+const ENGLISH_SUFFIX = /-si$/;
 
 function namePlace({
   name,
   countryCode,
   details,
 }: Required<Place>): NamedPlace {
-  const { englishName = name, formerName, alternateNames } = details;
-  const correctedNames = CORRECTED_NAMES.get(`${countryCode}/${name}`);
-  if (correctedNames) return decodeNames(correctedNames);
+  const correction = CORRECTED_NAMES.get(`${countryCode}/${name}`);
+  if (correction) {
+    const {
+      name: { en, ja },
+      aliases,
+    } = decodeNames(correction);
+    return toNamedPlace(en, ja, [...aliases, name]);
+  }
   // Katakana is the only script that proves an untagged name to be Japanese.
   const japaneseName =
     details.japaneseName ??
-    alternateNames.find((alternate) => KATAKANA_NAME.test(alternate));
+    details.alternateNames.find((alternate) => KATAKANA_NAME.test(alternate));
   return toNamedPlace(
-    englishName,
-    japaneseName?.replace(JAPANESE_CITY_SUFFIX, ''),
-    [name, formerName]
+    name.replace(ENGLISH_SUFFIX, ''),
+    japaneseName?.replace(JAPANESE_AFFIX, ''),
+    []
   );
 }
 
@@ -68,10 +75,7 @@ export function buildWorldCities(
   adminNames: Map<string, string>,
   areas: TileIndex<RegionShape>
 ): CitySite[] {
-  const sites = sortBy(
-    compact(places.map((place) => toPlaceSite(place, areas))),
-    ({ population }) => -population
-  );
+  const sites = compact(places.map((place) => toPlaceSite(place, areas)));
   for (const regionSites of Object.values(groupBy(sites, 'regionCode')))
     assignOwners(regionSites, adminNames);
   return sites;

@@ -1,7 +1,6 @@
 import { getBoundsPaths, type Paths64 } from 'clipper2-ts';
 import { Delaunay } from 'd3-delaunay';
 import groupBy from 'lodash/groupBy';
-import range from 'lodash/range';
 
 import type { Coordinates } from '@/shared/lib/geo';
 
@@ -11,7 +10,6 @@ import {
   toCoordinates,
   toPoint,
   unitePaths,
-  UNITS_PER_KM,
 } from './paths';
 import type { Shape } from './tiles';
 
@@ -27,13 +25,19 @@ export function getCountryCode(regionCode: string): string {
   return regionCode.slice(0, 2);
 }
 
+export function groupByCountry<Item extends { regionCode: string }>(
+  items: Item[]
+): Record<string, Item[]> {
+  return groupBy(items, ({ regionCode }) => getCountryCode(regionCode));
+}
+
 /** Each item is listed under its region code and under its country code. */
 export function groupByRegionAndCountry<Item extends { regionCode: string }>(
   items: Item[]
 ): Record<string, Item[]> {
   return {
     ...groupBy(items, 'regionCode'),
-    ...groupBy(items, ({ regionCode }) => getCountryCode(regionCode)),
+    ...groupByCountry(items),
   };
 }
 
@@ -93,24 +97,4 @@ export function listVertices({
     .flat()
     .map(toCoordinates)
     .map(({ lat, lon }) => ({ lat, lon, regionCode }));
-}
-
-/** Points along the rings, at most a kilometer apart. */
-export function sampleOutline({
-  regionCode,
-  paths,
-}: RegionShape): RegionPoint[] {
-  const densePaths = paths.map((path) =>
-    path.flatMap(({ x, y }, index) => {
-      const next = path[(index + 1) % path.length];
-      const stepCount = Math.ceil(
-        Math.hypot(next.x - x, next.y - y) / UNITS_PER_KM
-      );
-      return range(stepCount).map((step) => ({
-        x: x + ((next.x - x) * step) / stepCount,
-        y: y + ((next.y - y) * step) / stepCount,
-      }));
-    })
-  );
-  return listVertices({ regionCode, paths: densePaths });
 }

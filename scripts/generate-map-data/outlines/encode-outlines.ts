@@ -30,14 +30,20 @@ import type { LandTopology } from './land-topology';
 const THRESHOLDS_KM2 = {
   low: { vertex: 150, ring: 250 },
   medium: { vertex: 8, ring: 10 },
-  high: { vertex: 0.4, ring: 0 },
+  high: { vertex: 0.7, ring: 0 },
 };
 
+const REDRAWN_VERTEX_WEIGHT = 6;
 const MIN_RING_VERTEX_COUNT = 8;
 
 type Position = [number, number];
 /** Polygons of rings of arc indices. */
 type ArcShape = number[][][];
+
+/** Ignores the direction that a negative `index` stands for. */
+function getArc(arcs: number[][][], index: number): number[][] {
+  return arcs[index < 0 ? ~index : index];
+}
 
 function quantizeArc(arc: number[][]): Position[] {
   return arc.map(([lon, lat]) => [toPositionUnits(lon), toPositionUnits(lat)]);
@@ -95,7 +101,7 @@ function protectSmallRings(
     ({ length }) => length < MIN_RING_VERTEX_COUNT
   )) {
     const vertices = ring.flatMap((index) =>
-      weightedArcs[index < 0 ? ~index : index].slice(1)
+      getArc(weightedArcs, index).slice(1)
     );
     for (const vertex of sortBy(vertices, 2).slice(-MIN_RING_VERTEX_COUNT))
       vertex[2] = Math.max(vertex[2], THRESHOLDS_KM2.high.vertex);
@@ -117,6 +123,13 @@ export function encodeOutlines({
       getLonScale(triangle[1][1]) *
       KM_PER_DEGREE ** 2
   );
+  const redrawnArcIndices = polygons
+    .filter(({ isRedrawn }) => isRedrawn)
+    .flatMap(({ arcs }) => arcs.flat());
+  for (const arc of new Set(
+    redrawnArcIndices.map((index) => getArc(weightedTopology.arcs, index))
+  ))
+    for (const vertex of arc) vertex[2] *= REDRAWN_VERTEX_WEIGHT;
   protectSmallRings(
     weightedTopology.arcs,
     polygons.flatMap(({ arcs }) => arcs)

@@ -4,14 +4,14 @@ import { topology } from 'topojson-server';
 import type * as TopoJSON from 'topojson-specification';
 
 import { toCoordinates } from '../geometry/paths';
-import type { RegionShape } from '../geometry/region-shapes';
+import type { DrawnShape } from './redraw-coasts';
 
 export interface LandTopology {
   topology: TopoJSON.Topology;
-  polygons: (TopoJSON.Polygon & { regionCode: string })[];
+  polygons: (TopoJSON.Polygon & DrawnShape)[];
 }
 
-function toGeoJson({ paths }: RegionShape): Polygon {
+function toGeoJson({ paths }: DrawnShape): Polygon {
   return {
     type: 'Polygon',
     coordinates: paths.map((path) =>
@@ -20,13 +20,13 @@ function toGeoJson({ paths }: RegionShape): Polygon {
   };
 }
 
-export function buildLandTopology(land: RegionShape[]): LandTopology {
+export function buildLandTopology(land: DrawnShape[]): LandTopology {
   const result = topology(Object.fromEntries(land.map(toGeoJson).entries()));
   return {
     topology: result,
-    polygons: land.map(({ regionCode }, index) => ({
+    polygons: land.map((shape, index) => ({
       ...(result.objects[index] as TopoJSON.Polygon),
-      regionCode,
+      ...shape,
     })),
   };
 }

@@ -22,6 +22,8 @@ const ENGLISH_SUFFIX =
 const NEEDS_SUFFIX =
   /^(Capital|Central|Federal|(North|South)?-?(east|west)?(ern)?) \w+$|Capital \w+$/i;
 
+const ISLAND_NAME = /^[ァ-ヴー・]+諸?島/;
+
 /** Returns a function that names a country or a region. */
 export function createNameFinder(
   { adminUnits, cldrNames, isoSubdivisions, prefectureReadings }: Sources,
@@ -58,6 +60,10 @@ export function createNameFinder(
   return (code) => {
     const [en, ...englishAliases] = listNames(code, 'en');
     const [ja, ...japaneseAliases] = listNames(code, 'ja');
+    if (!ja)
+      throw new Error(
+        `No Japanese name for ${code} (${en}); add one to corrections/region-names.json`
+      );
     return toNamedPlace(
       CORRECTED_NAMES.has(code) || NEEDS_SUFFIX.test(en)
         ? en
@@ -65,6 +71,9 @@ export function createNameFinder(
       ja,
       compact([
         prefectureReadings.get(code),
+        ISLAND_NAME.test(ja)
+          ? ja.replace('諸島', 'しょとう').replace('島', 'とう')
+          : undefined,
         ...(CORRECTED_NAMES.get(code)?.aliases ?? []),
         ...englishAliases,
         ...japaneseAliases,

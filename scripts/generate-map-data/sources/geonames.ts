@@ -24,9 +24,7 @@ export interface PlaceDetails {
   population: number;
   elevationM: number | null;
   tzId: string;
-  /** The name in the detailed extract. */
-  formerName: string;
-  englishName?: string;
+
   japaneseName?: string;
   /** Without language tags. */
   alternateNames: string[];
@@ -43,7 +41,6 @@ function toAdminCodes(countryCode: string, levels: string[]): string[] {
 }
 
 function readDetailedPlaces(readFile: ReadSourceFile): Place[] {
-  const englishNames = mo.parse(readFile('englishPlaceNames')).translations[''];
   const japaneseNames = mo.parse(readFile('japanesePlaceNames')).translations[
     ''
   ];
@@ -63,8 +60,6 @@ function readDetailedPlaces(readFile: ReadSourceFile): Place[] {
         population: Number(population),
         elevationM: elevationM === -9999 ? null : elevationM,
         tzId,
-        formerName: name,
-        englishName: englishNames[id]?.msgstr[0],
         japaneseName: japaneseNames[id]?.msgstr[0],
         alternateNames: alternateNames.split(',').filter(Boolean),
       },
