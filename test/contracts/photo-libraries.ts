@@ -29,13 +29,14 @@ function defineImplementation(name, platform, hasPhotoKit) {
     const assetIds = system.getAllAssets().map(({ assetId }) => assetId);
     if (!platform) return { system, assetIds, library: system };
     const mediaLibrary = createFakeMediaLibrary(system, platform.os);
+    const photoKit = hasPhotoKit ? createFakePhotoKit(system) : null;
     const library = createPhotoLibrary({
       mediaLibrary,
-      photoKit: hasPhotoKit ? createFakePhotoKit(system) : null,
+      photoKit,
       platform,
       createUuid: () => crypto.randomUUID(),
     });
-    return { system, assetIds, library, mediaLibrary };
+    return { system, assetIds, library, mediaLibrary, photoKit };
   }
 
   return { name, createPhoto, createFixture };

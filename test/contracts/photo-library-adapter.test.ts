@@ -40,6 +40,17 @@ test.each([IOS_FALLBACK, ANDROID])(
   }
 );
 
+test('iOS omits a cloud ID whose hash is still empty', async () => {
+  const { library, photoKit, assetIds } = IOS.createFixture({ assetCount: 2 });
+  jest.spyOn(photoKit, 'getCloudIds').mockResolvedValue({
+    '0/L0/001': '0:001:',
+    '1/L0/001': '1:001:AZx+9/k',
+  });
+  expect(await library.getCloudIds(assetIds)).toEqual(
+    new Map([[assetIds[1], '1:001:AZx+9/k']])
+  );
+});
+
 test.each([IOS, ANDROID])(
   '$name restarts a listing whose cursor is from an earlier launch',
   async ({ createFixture }) => {

@@ -13,8 +13,11 @@ import type { AssetReader } from './types';
 const MEDIA_TYPES = { image: 1, video: 2 };
 const SUBTYPE_BITS = { screenshot: 1 << 2, screenRecording: 1 << 19 };
 
-/** Imported notes can hold any string, and `PHCloudIdentifier(stringValue:)` has no way to fail safely. */
-const CLOUD_ID_PATTERN = /^[^:]+:\d+:/;
+/**
+ * The last field is empty until PhotoKit has hashed the photo; other phones never report that form.
+ * Imported notes can hold any string, and `PHCloudIdentifier(stringValue:)` has no way to fail safely.
+ */
+const CLOUD_ID_PATTERN = /^[^:]+:\d+:./;
 
 /** Drops audio, and the entries without a media type that assets deleted during a listing leave behind. */
 function parsePhotos<Photo extends PhotoVersion>(json: string): Photo[] {
@@ -90,10 +93,9 @@ export function createPhotoKitReader(
     async getCloudIds(assetIds) {
       const cloudIds = await photoKit.getCloudIds(assetIds.map(toLocalId));
       return new Map(
-        Object.entries(cloudIds).map(([localId, cloudId]) => [
-          toAssetId(localId),
-          cloudId,
-        ])
+        Object.entries(cloudIds)
+          .filter(([, cloudId]) => CLOUD_ID_PATTERN.test(cloudId))
+          .map(([localId, cloudId]) => [toAssetId(localId), cloudId])
       );
     },
     async resolveCloudIds(cloudIds) {
