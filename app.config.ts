@@ -27,6 +27,10 @@ const ICLOUD_ENTITLEMENTS = {
   'com.apple.developer.icloud-services': ['CloudKit'],
   // For CloudKit's silent pushes. Distribution signing changes the value to 'production'.
   'aps-environment': 'development',
+  // EAS Build signs for distribution, and Xcode refuses an ad hoc export without this value.
+  ...(process.env.EAS_BUILD && {
+    'com.apple.developer.icloud-container-environment': 'Production',
+  }),
 };
 
 const PHOTO_PERMISSION_TEXTS = {

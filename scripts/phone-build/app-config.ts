@@ -35,10 +35,11 @@ interface IntrospectedConfig {
   };
 }
 
-/** An empty `iCloudSetting` selects the default. */
+/** Introspects as EAS Build would. An empty `iCloudSetting` selects the default. */
 function introspectConfig(iCloudSetting: string): IntrospectedConfig {
   return JSON.parse(
     runExpo('cli', ['config', '--type', 'introspect', '--json'], {
+      EAS_BUILD: 'true',
       TABIOBI_ICLOUD: iCloudSetting,
     })
   );
@@ -103,6 +104,7 @@ export function checkAppConfig() {
   );
   assert.deepEqual(config.ios.entitlements, {
     'aps-environment': 'development',
+    'com.apple.developer.icloud-container-environment': 'Production',
     'com.apple.developer.icloud-container-identifiers': [
       config.ios.infoPlist.TabiobiICloudContainer,
     ],
