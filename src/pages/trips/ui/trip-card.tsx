@@ -13,6 +13,18 @@ import { Text, Touchable } from '@/shared/ui';
 import { FADE_WIDTH, TripMap } from './trip-map';
 
 export const MIN_CARD_HEIGHT = 120;
+/** The margins, and text as wide as the longest word of a country's name. */
+const RESERVED_WIDTH = 184;
+
+/** The photo and the map share the rest of the width. */
+function getCardLayout(windowWidth: number, showsPhoto: boolean) {
+  const freeWidth = Math.max(windowWidth - RESERVED_WIDTH, 120);
+  const photoWidth = Math.min(Math.round(freeWidth * 0.4), 96);
+  return {
+    photoSize: { width: photoWidth, height: Math.min(photoWidth * 1.25, 96) },
+    mapWidth: Math.min(freeWidth - (showsPhoto ? photoWidth : 24), 240),
+  };
+}
 
 export const TripCard = memo(function TripCard({ trip }: { trip: Trip }) {
   const { t } = useTranslation();
@@ -34,11 +46,7 @@ export const TripCard = memo(function TripCard({ trip }: { trip: Trip }) {
     trip.isDayTripNearHome ? `${dateRange} · ${t('dayTrip')}` : dateRange,
     t('photoCount', { count: trip.photoCount }),
   ];
-  const photoSize = Math.min(Math.round(windowWidth * 0.21), 96);
-  const mapWidth = Math.min(
-    Math.round(windowWidth * (showsPhoto ? 0.32 : 0.44)),
-    240
-  );
+  const { photoSize, mapWidth } = getCardLayout(windowWidth, showsPhoto);
 
   return (
     <Touchable
@@ -72,8 +80,8 @@ export const TripCard = memo(function TripCard({ trip }: { trip: Trip }) {
       >
         {showsPhoto && (
           <View
-            className="h-24 overflow-hidden rounded-control bg-fill-strong"
-            style={{ width: photoSize }}
+            className="overflow-hidden rounded-control bg-fill-strong"
+            style={photoSize}
           >
             <PhotoImage
               assetId={trip.coverAssetId}

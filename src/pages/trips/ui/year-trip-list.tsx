@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Luggage from 'lucide-react-native/icons/luggage';
 import Plane from 'lucide-react-native/icons/plane';
 import TrainFront from 'lucide-react-native/icons/train-front';
-import { useEffect, useMemo, useRef } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,10 +17,12 @@ import {
   type TripFilter,
 } from '../model/trip-list';
 import { FlownOverLine } from './flown-over-line';
-import { TripCard } from './trip-card';
+import { MIN_CARD_HEIGHT, TripCard } from './trip-card';
 import { TripCountsCard } from './trip-counts-card';
 
 const FILTER_ICONS = { all: Luggage, domestic: TrainFront, abroad: Plane };
+
+const NO_TRIPS: Trip[] = [];
 
 const getTripId = (trip: Trip) => trip.id;
 const renderTrip = ({ item }: { item: Trip }) => <TripCard trip={item} />;
@@ -44,6 +46,8 @@ export function YearTripList({
     () => buildTripList(trips, filter),
     [trips, filter]
   );
+  // The list measures its first cards synchronously, so they mount after the rest of the screen.
+  const isMounted = useDeferredValue(true, false);
   const listRef = useRef<FlashListRef<Trip>>(null);
   useScrollToTop(listRef);
   useEffect(
@@ -54,7 +58,8 @@ export function YearTripList({
   return (
     <FlashList
       ref={listRef}
-      data={cardTrips}
+      data={isMounted ? cardTrips : NO_TRIPS}
+      drawDistance={MIN_CARD_HEIGHT}
       keyExtractor={getTripId}
       renderItem={renderTrip}
       contentContainerStyle={{ paddingBottom }}
@@ -77,21 +82,23 @@ export function YearTripList({
         </View>
       }
       ListEmptyComponent={
-        <View className="px-4 pb-3">
-          <StatusMessage
-            icon={FILTER_ICONS[filter]}
-            title={t(`emptyFilter.${filter}`, { year })}
-            description={t('emptyFilter.description')}
-            action={
-              filter === 'all'
-                ? undefined
-                : {
-                    label: t('emptyFilter.action'),
-                    onPress: () => onFilterChange('all'),
-                  }
-            }
-          />
-        </View>
+        cardTrips.length > 0 ? null : (
+          <View className="px-4 pb-3">
+            <StatusMessage
+              icon={FILTER_ICONS[filter]}
+              title={t(`emptyFilter.${filter}`, { year })}
+              description={t('emptyFilter.description')}
+              action={
+                filter === 'all'
+                  ? undefined
+                  : {
+                      label: t('emptyFilter.action'),
+                      onPress: () => onFilterChange('all'),
+                    }
+              }
+            />
+          </View>
+        )
       }
       ListFooterComponent={<FlownOverLine countryCodes={flownOverCodes} />}
     />
