@@ -27,6 +27,8 @@ const DATE_STYLES = {
   full: { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' },
   /** Mon */
   weekday: { weekday: 'short' },
+  /** Monday, 月曜日 */
+  longWeekday: { weekday: 'long' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 type DateStyle = keyof typeof DATE_STYLES;
@@ -59,7 +61,7 @@ export function createFormatter(language: Language, locale: DeviceLocale) {
     const options: Intl.DateTimeFormatOptions = DATE_STYLES[style];
     // Japanese dates abbreviate the weekday: 5月4日(月).
     return createDateFormat(
-      language === 'ja' && options.weekday
+      language === 'ja' && options.weekday && options.day
         ? { ...options, weekday: 'short' }
         : options
     );

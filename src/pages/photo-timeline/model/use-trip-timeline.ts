@@ -26,7 +26,7 @@ export function useTripTimeline(tripId: string) {
     queryKey: ['tripTimeline', useId(), tripId],
     async queryFn({ client, queryKey }): Promise<TimelineResult> {
       const previous = client.getQueryData<TimelineResult>(queryKey)?.timeline;
-      const timeline = previous
+      const timeline = previous?.days.length
         ? await findSuccessor(
             previous,
             await repository.listTrips(),

@@ -50,7 +50,7 @@ export function DayPage({ navigation, route }: StackScreenProps<'Day'>) {
   ]);
   const photoCount = days?.[0].assetIds.length;
   const details = [
-    formatDate(localDate, 'weekday'),
+    formatDate(localDate, 'longWeekday'),
     photoCount && t('common:photoCount', { count: photoCount }),
   ];
   const moveByDays = (dayCount: number) =>
