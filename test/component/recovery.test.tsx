@@ -15,6 +15,9 @@ import { launchServices } from '../support/test-services';
 
 const WAIT_OPTIONS = { timeout: 30_000 };
 
+// The query cache's expiry timers would keep the process alive.
+jest.useFakeTimers({ advanceTimers: true });
+
 test('shows the recovery screen after a render error, and the app after Try Again', async () => {
   const assets = createAssets([
     { takenAtMs: Date.now(), lat: 35.01, lon: 135.77 },

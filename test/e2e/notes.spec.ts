@@ -147,3 +147,27 @@ test('keeps the text of a failed write with its day after the row has unmounted,
     entries.map(String).filter((entry) => entry.includes('Last evening'))
   ).toEqual([expect.stringContaining('2024-05-20')]);
 });
+
+test('keeps notes while their photo is hidden and while access is revoked', async ({
+  page,
+  openApp,
+}) => {
+  const controls = await openApp({
+    assets,
+    notes: [
+      { date: '2024-05-07', text: 'The day' },
+      { assetId: 'asset-0', text: 'The photo' },
+    ],
+  });
+  await openDay(page, '2024-05-07');
+  await controls.updateAsset('asset-0', { isHidden: true });
+  await expect(page.getByText('Tuesday · 1 photo')).toBeVisible();
+  await controls.setAccess('denied');
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await expect(getDayField(page)).toHaveValue('The day');
+
+  await controls.updateAsset('asset-0', { isHidden: false });
+  await controls.setAccess('granted');
+  await getThumbnail(page, 0).click();
+  await expect(page.getByLabel('Note for this photo')).toHaveValue('The photo');
+});

@@ -195,3 +195,26 @@ test('names the place of a photo taken in flight or at sea', async ({
   await getButton(page, 'Next photo').click();
   await expect(heading).toHaveText('Open sea');
 });
+
+test('shows a negative or absent altitude for photos opened from the regions map', async ({
+  page,
+  openApp,
+}) => {
+  const lima = { lat: -12.0464, lon: -77.0428 };
+  await openApp({
+    assets: [
+      ...createDayAssets(7, 1, { ...lima, altitude: -3 }),
+      ...createDayAssets(8, 1, lima),
+    ],
+  });
+  await page.getByRole('tab', { name: 'Trips' }).click();
+  await getButton(page, 'Regions Map').click();
+  await page.getByTestId('map-marker').click();
+  await expect(getViewer(page)).toContainText('12.04640° S');
+  await expect(getViewer(page)).toContainText('77.04280° W');
+  if (await getButton(page, 'Previous photo').isEnabled())
+    await getButton(page, 'Previous photo').click();
+  await expect(getViewer(page)).toContainText('-10 ft');
+  await getButton(page, 'Next photo').click();
+  await expect(getViewer(page)).toContainText('Not recorded');
+});

@@ -27,5 +27,10 @@ export function createI18n(language: Language): i18n {
     // React renders interpolated values as text.
     interpolation: { escapeValue: false },
   });
+  // The built-in format caches an Intl.NumberFormat per combination of a message's other values.
+  const numberFormat = new Intl.NumberFormat(language);
+  instance.services.formatter?.add('number', (value: number) =>
+    numberFormat.format(value)
+  );
   return instance;
 }

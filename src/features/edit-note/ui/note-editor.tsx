@@ -4,46 +4,21 @@ import { useRef, useState, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  countCharacters,
-  MAX_NOTE_LENGTH,
-  type NoteTarget,
-} from '@/entities/note';
+import type { NoteTarget } from '@/entities/note';
 import { COLORS } from '@/shared/config';
 import { useLocale } from '@/shared/i18n';
-import { Icon, InlineAlert, Text, TextInput, Touchable } from '@/shared/ui';
+import { Icon, InlineAlert, TextInput } from '@/shared/ui';
 
 import { getTargetKey } from '../model/note-target';
 import { useNoteForm } from '../model/use-note-form';
+import { useReplacedNotes } from '../model/use-replaced-notes';
+import { NOTE_APPEARANCES } from './note-appearances';
+import { NoteToolbar } from './note-toolbar';
 import { ReplacedNoteAlerts } from './replaced-note-alerts';
 
 interface NoteEditorProps {
   target: NoteTarget;
 }
-
-/** A day's note is a card on a light screen; a photo's note lies over the photo. */
-const APPEARANCES = {
-  day: {
-    className: 'rounded-container bg-surface',
-    borderClassName: 'border-separator',
-    focusedBorderClassName: 'border-foreground',
-    tintColor: 'accent-strong',
-    textColor: 'foreground-secondary',
-    hintColor: 'foreground-tertiary',
-    errorColor: 'danger',
-    keyboardAppearance: 'light',
-  },
-  photo: {
-    className: 'rounded-modal bg-foreground',
-    borderClassName: 'border-foreground-secondary',
-    focusedBorderClassName: 'border-separator-strong',
-    tintColor: 'separator-strong',
-    textColor: 'surface',
-    hintColor: 'separator-strong',
-    errorColor: 'accent',
-    keyboardAppearance: 'dark',
-  },
-} as const;
 
 function NoteField({ target }: NoteEditorProps) {
   const { t } = useTranslation(['note', 'common']);
@@ -52,26 +27,12 @@ function NoteField({ target }: NoteEditorProps) {
     useNoteForm(target);
   const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const appearance = APPEARANCES[target.type];
-  const counts = {
-    characterCount: countCharacters(text),
-    maxLength: MAX_NOTE_LENGTH,
-  };
-  const isTooLong = counts.characterCount > MAX_NOTE_LENGTH;
+  const appearance = NOTE_APPEARANCES[target.type];
+  const hasAlert = useReplacedNotes(target).length > 0 || errorMessage !== null;
   const blurInput = () => inputRef.current?.blur();
 
   return (
-    <>
-      {/* Above the input, where the keyboard cannot cover it. */}
-      {errorMessage !== null && (
-        <InlineAlert
-          icon={CircleAlert}
-          message={errorMessage}
-          actions={
-            retrySave ? [{ label: t('common:retry'), onPress: retrySave }] : []
-          }
-        />
-      )}
+    <View className="gap-2">
       <View
         className={`border ${appearance.className} ${isFocused ? appearance.focusedBorderClassName : appearance.borderClassName}`}
       >
@@ -107,39 +68,31 @@ function NoteField({ target }: NoteEditorProps) {
         <View className="pointer-events-none absolute left-3.5 top-3">
           <Icon icon={PencilLine} size={20} color={appearance.tintColor} />
         </View>
-        {(isFocused || isTooLong) && (
-          <View className="-mt-3 min-h-11 flex-row items-center pl-11">
-            <Text
-              size="small"
-              weight={isTooLong ? 'bold' : 'regular'}
-              color={isTooLong ? appearance.errorColor : appearance.hintColor}
-              className="flex-1"
-            >
-              {t('counter', counts)}
-            </Text>
-            {isFocused && (
-              <Touchable
-                onPress={blurInput}
-                className="min-h-11 justify-center px-4"
-              >
-                <Text weight="bold" color={appearance.tintColor}>
-                  {t('done')}
-                </Text>
-              </Touchable>
-            )}
-          </View>
+        {/* It stays above an alert, whose buttons would otherwise move as they take the focus. */}
+        {(isFocused || hasAlert) && (
+          <NoteToolbar
+            text={text}
+            appearance={appearance}
+            onDone={isFocused ? blurInput : undefined}
+          />
         )}
       </View>
-    </>
+      {/* Below the input, so that an alert never pushes it under the keyboard. */}
+      {errorMessage !== null && (
+        <InlineAlert
+          icon={CircleAlert}
+          message={errorMessage}
+          actions={
+            retrySave ? [{ label: t('common:retry'), onPress: retrySave }] : []
+          }
+        />
+      )}
+      <ReplacedNoteAlerts target={target} />
+    </View>
   );
 }
 
 /** The note of `target`, saved as it is typed. A different `target` gets a new field. */
 export function NoteEditor({ target }: NoteEditorProps) {
-  return (
-    <View className="gap-2">
-      <ReplacedNoteAlerts target={target} />
-      <NoteField key={getTargetKey(target)} target={target} />
-    </View>
-  );
+  return <NoteField key={getTargetKey(target)} target={target} />;
 }

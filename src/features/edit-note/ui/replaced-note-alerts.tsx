@@ -11,7 +11,8 @@ import { useLocale } from '@/shared/i18n';
 import { InlineAlert, useSaveErrorHandler } from '@/shared/ui';
 
 import { useNoteDraftStore } from '../model/note-draft-context';
-import { getStoredText, getTargetKey } from '../model/note-target';
+import { getStoredText } from '../model/note-target';
+import { useReplacedNotes } from '../model/use-replaced-notes';
 
 function ReplacedNoteAlert({
   note: { id, text, localDate, target },
@@ -63,11 +64,7 @@ function ReplacedNoteAlert({
 
 /** Offers to restore the texts that concurrent edits replaced: those of `target`, or else all. */
 export function ReplacedNoteAlerts({ target }: { target?: NoteTarget }) {
-  const notes = useNoteStore((state) => state.replacedNotes).filter(
-    (note) =>
-      !target ||
-      (note.target && getTargetKey(note.target) === getTargetKey(target))
-  );
+  const notes = useReplacedNotes(target);
   if (notes.length === 0) return null;
   return (
     <View className="gap-2">

@@ -19,8 +19,8 @@ import { buildTimelineRows, type TimelineRow } from '../model/timeline-rows';
 import { listAssetIds } from '../model/trip-timeline';
 import { TimelineRowView } from './timeline-row-view';
 
-/** Keeps the note's counter and border, which are below the caret, above the keyboard. */
-const KEYBOARD_CLEARANCE = 64;
+/** Keeps the note's counter and error message, which are below the caret, above the keyboard. */
+const KEYBOARD_CLEARANCE = 140;
 /** In screen heights. */
 const WINDOW_SIZE = 5;
 const INITIAL_ROW_COUNT = 7;

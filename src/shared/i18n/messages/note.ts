@@ -28,8 +28,7 @@ export const note = defineMessages({
     done: '完了',
     tooLong:
       '保存されるのは最初の{{maxLength}}文字です。最後まで残すには、短くしてください。',
-    saveFailed:
-      'このメモはまだ保存されていません。空き容量を確認して、もう一度お試しください。',
+    saveFailed: 'メモを保存できていません。空き容量を確認してください。',
     replaced: {
       field: 'ここに書いたメモが、別の端末での編集に置き換わりました。',
       day: '{{date}}のメモが、別の端末での編集に置き換わりました。',
