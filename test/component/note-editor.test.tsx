@@ -5,7 +5,7 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 
-import { NoteEditor } from '@/features/edit-note';
+import { NoteEditor, ReplacedNoteAlerts } from '@/features/edit-note';
 
 import { createTestAdapters } from '../support';
 import { renderWithServices } from '../support/render-with-services';
@@ -82,4 +82,24 @@ test('shows a note that changed elsewhere, except while the user is typing', asy
   await typeText('Typed on');
   await fireEventAsync(getField(), 'blur');
   expect(getStoredText(MAY_3)).toBe('Typed on');
+});
+
+test('lists a replaced note with its date, its text and the text that replaced it', async () => {
+  const services = await launchServices(createTestAdapters());
+  await services.noteStore.getState().saveNote(MAY_3, 'Later');
+  services.noteStore.setState({
+    replacedNotes: [
+      {
+        id: 'replaced',
+        text: 'Earlier',
+        localDate: MAY_3.localDate,
+        updatedAtMs: 0,
+        target: MAY_3,
+      },
+    ],
+  });
+  await renderWithServices(<ReplacedNoteAlerts />, services);
+  expect(
+    screen.getByText(/May 3, 2024: “Earlier” It now reads “Later”/)
+  ).toBeVisible();
 });

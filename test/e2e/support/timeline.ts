@@ -3,7 +3,7 @@ import range from 'lodash/range';
 
 import type { AssetLiteral } from '../../../dev/adapters/asset-literal';
 
-export const PARIS = { lat: 48.8566, lon: 2.3522 };
+const PARIS = { lat: 48.8566, lon: 2.3522 };
 
 /** Photos one second apart from 09:00 UTC on `day` of May 2024, by default in Paris. */
 export function createDayAssets(
