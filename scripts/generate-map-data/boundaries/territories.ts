@@ -21,6 +21,8 @@ import { findZoneRegions, type Geography } from './zone-regions';
 
 /** Slightly under 12 nautical miles, so that nothing is added to a zone that includes its waters. */
 const COASTAL_WATER_KM = 20;
+const ANTARCTIC_LAT = -60;
+const ANTARCTIC_REGION_CODES = new Set(['AQ']);
 const MIN_UNZONED_WIDTH_KM = 5;
 const MIN_DISPUTED_WIDTH_KM = 0.5;
 
@@ -99,7 +101,11 @@ export function createTerritoryFinder(
       groupBy(zoneIndex.listInTile(tile), 'tzId')
     ).map(([tzId, shapes]) => ({
       paths: unitePaths(shapes.flatMap(({ paths }) => paths)),
-      regionCodes: zoneRegions.get(tzId) ?? allRegionCodes,
+      // Some research stations keep the zone of another country.
+      regionCodes:
+        tile.south < ANTARCTIC_LAT
+          ? ANTARCTIC_REGION_CODES
+          : (zoneRegions.get(tzId) ?? allRegionCodes),
     }));
     const territories: Territory[] = [];
     for (const territory of [

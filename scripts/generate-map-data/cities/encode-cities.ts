@@ -21,24 +21,23 @@ import { arrangeAsTree, encodeSites } from './encode-sites';
 
 /** Smaller places are found only by the start of their names, which keeps the index small. */
 const MIN_WORD_SEARCH_POPULATION = 50_000;
+const MIN_WORD_LENGTH = 4;
 
 function listSearchEntries({ names, population }: CitySite, cityId: number) {
   if (!names) return [];
-  const keyCount =
-    population < MIN_WORD_SEARCH_POPULATION
-      ? 2 + names.aliases.length
-      : Infinity;
-  const entries = listSearchTexts(names)
-    .slice(0, keyCount)
-    .map((text, keyIndex) => ({
-      key: toSearchKey(text),
-      value: cityId * MAX_SEARCH_KEYS_PER_CITY + keyIndex,
-      rank: Math.min(
-        Math.round(2 * Math.log2(population + 1)),
-        MAX_SEARCH_RANK
-      ),
-    }));
-  return uniqBy(entries, 'key');
+  const entries = listSearchTexts(names).map((text, keyIndex) => ({
+    key: toSearchKey(text),
+    value: cityId * MAX_SEARCH_KEYS_PER_CITY + keyIndex,
+    rank: Math.min(Math.round(2 * Math.log2(population + 1)), MAX_SEARCH_RANK),
+  }));
+  const fullNameCount = 2 + names.aliases.length;
+  const indexedEntries = entries.filter(
+    ({ key }, keyIndex) =>
+      keyIndex < fullNameCount ||
+      (population >= MIN_WORD_SEARCH_POPULATION &&
+        key.length >= MIN_WORD_LENGTH)
+  );
+  return uniqBy(indexedEntries, 'key');
 }
 
 function encodeSearchIndex(sitesById: CitySite[]): MapData['search'] {

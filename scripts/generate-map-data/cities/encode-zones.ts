@@ -22,6 +22,10 @@ const SAMPLES_PER_DEGREE = { withinZone: 3, nearZoneBorder: 30 };
 /** Each round adds at most one anchor per grid cell of this many degrees. */
 const ANCHOR_SPACINGS = [2, 1, 0.5, 0.25, 0.25, 0.12, 0.12, 0.06];
 const MAX_DENSE_SAMPLING_LAT = 60;
+/** For zones that are newer than the time zone database of a supported phone, whose `Intl` would throw. */
+const ZONE_SUBSTITUTES = new Map([
+  ['America/Coyhaique', 'America/Punta_Arenas'],
+]);
 const OPEN_SEA = '';
 
 interface ZoneSite extends Coordinates {
@@ -156,7 +160,7 @@ export function encodeZones(
   const siteLists = [...regionSites, seaSites];
   const ids = uniq(siteLists.flat().map(({ tzId }) => tzId)).sort();
   return {
-    ids,
+    ids: ids.map((tzId) => ZONE_SUBSTITUTES.get(tzId) ?? tzId),
     sites: siteLists.map((sites) =>
       encodeSites(arrangeAsTree(sites), ({ tzId }) => ids.indexOf(tzId))
     ),

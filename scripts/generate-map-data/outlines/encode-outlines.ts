@@ -29,11 +29,11 @@ import type { LandTopology } from './land-topology';
 /** The least effective area of a vertex (Visvalingam) and the least area of a ring. */
 const THRESHOLDS_KM2 = {
   low: { vertex: 150, ring: 250 },
-  medium: { vertex: 8, ring: 10 },
-  high: { vertex: 0.7, ring: 0 },
+  medium: { vertex: 10, ring: 10 },
+  high: { vertex: 0.95, ring: 0 },
 };
 
-const REDRAWN_VERTEX_WEIGHT = 6;
+const REDRAWN_VERTEX_WEIGHT = 8;
 const MIN_RING_VERTEX_COUNT = 8;
 
 type Position = [number, number];

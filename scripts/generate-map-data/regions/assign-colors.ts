@@ -5,9 +5,13 @@ import sumBy from 'lodash/sumBy';
 import { REGION_COLORS } from '@/shared/config';
 import type { Coordinates } from '@/shared/lib/geo';
 
+import corrections from '../corrections/countries.json';
 import { measureKm } from '../geometry/point-index';
 import { getCountryCode } from '../geometry/region-shapes';
 
+const FIXED_COLORS = new Map(Object.entries(corrections.fixedColors));
+const MUTED_COLOR_INDICES = [9, 11];
+const MUTED_COLOR_PENALTY = 3;
 const BORDER_PENALTY = 1000;
 const POPULARITY_PENALTY = 40;
 const PROXIMITY_PENALTY = 10;
@@ -15,7 +19,7 @@ const PROXIMITY_PENALTY = 10;
 const SIMILAR_COLOR_DISTANCE = 90;
 const MAX_PARTIAL_SIMILARITY = 0.02;
 
-export interface ColoredItem {
+interface ColoredItem {
   code: string;
   center: Coordinates;
 }
@@ -55,7 +59,9 @@ export function assignColors(
 
   for (const { code, center } of items) {
     const group = getGroup(code);
-    const penalties = REGION_COLORS.map(() => 0);
+    const penalties = REGION_COLORS.map((_, index): number =>
+      MUTED_COLOR_INDICES.includes(index) ? MUTED_COLOR_PENALTY : 0
+    );
     for (const other of colored)
       penalties[other.colorIndex] +=
         (borders.has(`${code},${other.code}`) ? BORDER_PENALTY : 0) +
@@ -66,12 +72,14 @@ export function assignColors(
           (1 + (measureKm(center, other.center) / nearbyKm) ** 3);
     const colorIndices = range(REGION_COLORS.length);
     const colorIndex =
+      FIXED_COLORS.get(code) ??
       minBy(colorIndices, (candidate) =>
         sumBy(
           colorIndices,
           (index) => penalties[index] * SIMILARITIES[candidate][index]
         )
-      ) ?? 0;
+      ) ??
+      0;
     const rank = colored.filter((other) => other.group === group).length;
     colored.push({ code, center, group, rank, colorIndex });
   }

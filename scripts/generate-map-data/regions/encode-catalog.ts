@@ -30,9 +30,12 @@ import {
 } from '../geometry/region-shapes';
 import { assignColors } from './assign-colors';
 
-const MOST_VISITED_CODES = corrections.mostVisited.split(' ');
+const MOST_VISITED_CODES = [
+  ...Object.keys(corrections.fixedColors),
+  ...corrections.mostVisited.split(' '),
+];
 const NEARBY_REGION_KM = 150;
-const NEARBY_COUNTRY_KM = 800;
+const NEARBY_COUNTRY_KM = 1100;
 
 interface CatalogInput {
   regionCodes: string[];

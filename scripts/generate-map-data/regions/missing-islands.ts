@@ -22,6 +22,8 @@ export function findMissingIslands(
     points.flatMap((point) =>
       islandIndex
         .listAt(point)
+        // A disputed island is listed once for each claimant.
+        .slice(0, 1)
         .map(({ index }) => [index, point.regionCode] as const)
     )
   );

@@ -16,7 +16,6 @@ import {
   SITE_LON,
   SITE_POPULATION,
   SITE_STRIDE,
-  SITE_VALUE,
 } from './site-table';
 import type { City, NamedPlace } from './types';
 
