@@ -1,7 +1,10 @@
+import { useContext, useDeferredValue } from 'react';
+
 import { usePhotoQuery } from '@/entities/photo';
 import { useTripRepository, type Trip } from '@/entities/trip';
 
 import { selectBannerSlides } from '../model/banner-slides';
+import { VisibilityContext } from '../model/calendar-context';
 import {
   countDays,
   getMonthDate,
@@ -10,6 +13,12 @@ import {
 } from '../model/year-month';
 
 const THUMBNAILS_PER_DAY = 6;
+
+/** An off-screen month renders in time slices. A visible one does not, because scan progress would keep restarting it. */
+function useDeferredOffScreen<Value>(value: Value): Value {
+  const deferredValue = useDeferredValue(value);
+  return useContext(VisibilityContext) ? value : deferredValue;
+}
 
 /** Undefined while loading. */
 export function useDayPreviews(month: YearMonth) {
@@ -20,7 +29,7 @@ export function useDayPreviews(month: YearMonth) {
       THUMBNAILS_PER_DAY
     )
   );
-  return data;
+  return useDeferredOffScreen(data);
 }
 
 /** Slides from the photos that `trips` have in `month`. Undefined while loading. */
@@ -39,5 +48,5 @@ export function useBannerSlides(month: YearMonth, trips: readonly Trip[]) {
       return selectBannerSlides(await Promise.all(trips.map(readCandidates)));
     }
   );
-  return data;
+  return useDeferredOffScreen(data);
 }

@@ -24,5 +24,8 @@ export const [CalendarContext, useCalendar] =
 export const [TripsByMonthContext, useTripsByMonth] =
   createRequiredContext<TripsByMonth>('TripsByMonthContext');
 
+/** True while the enclosing month is on screen. */
+export const VisibilityContext = createContext(false);
+
 /** True while the enclosing month may run looping animation. */
 export const AnimationContext = createContext(false);

@@ -25,7 +25,7 @@ const SLIDE_ANIMATION = {
 } as const;
 const OVERFLOW_HEIGHT = TITLE_HEIGHT - 8;
 /** The free space between the month title and the banner. */
-const TITLE_CLEARANCE = { width: 175, height: 22 };
+const TITLE_CLEARANCE = { width: 175, height: 19 };
 
 const styles = StyleSheet.create({
   /** Larger than the banner, because the carousel clips the cut-out and the tilted edges. */
@@ -53,7 +53,10 @@ interface BannerCarouselProps {
 }
 
 /** One button that opens the trip on the current slide. A swipe over it changes the month. */
-export function BannerCarousel({ slides, trips }: BannerCarouselProps) {
+export const BannerCarousel = memo(function BannerCarousel({
+  slides,
+  trips,
+}: BannerCarouselProps) {
   const { t } = useTranslation('calendar');
   const { contentWidth, bannerHeight } = useCalendar().metrics;
   const { openTrip } = useCalendarNavigation();
@@ -101,7 +104,7 @@ export function BannerCarousel({ slides, trips }: BannerCarouselProps) {
       </View>
     </Touchable>
   );
-}
+});
 
 const Slide = memo(function Slide({
   photo,

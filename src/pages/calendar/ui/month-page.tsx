@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { memo } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -20,14 +20,32 @@ const LINKS = [
   { step: 1, labelKey: 'nextMonth', icon: ChevronRight },
 ] as const;
 
+const INERT_DELAY_MS = 500;
+
+/** A page that leaves becomes inert after it has slid out, because that restyles all of its views. */
+function useIsInert(isVisible: boolean): boolean {
+  const [isInert, setIsInert] = useState(!isVisible);
+  if (isVisible && isInert) setIsInert(false);
+  useEffect(() => {
+    if (isVisible) return;
+    const timeoutId = setTimeout(() => setIsInert(true), INERT_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isVisible]);
+  return isInert;
+}
+
 /** One page of the pager. It scrolls when the month is higher than the screen. */
 export const MonthPage = memo(function MonthPage({
   isVisible,
   ...selection
 }: MonthSelectionProps & { isVisible: boolean }) {
   const paddingBottom = useTabBarInset();
+  const isInert = useIsInert(isVisible);
   return (
-    <View className="flex-1" {...getInertProps(!isVisible)}>
+    <View
+      className="flex-1 web:will-change-transform"
+      {...getInertProps(isInert)}
+    >
       <ScrollView
         className="web:touch-pan-y"
         contentContainerStyle={{ flexGrow: 1, paddingBottom }}

@@ -9,12 +9,14 @@ import {
 import { View } from 'react-native';
 
 import type { Trip } from '@/entities/trip';
+import { useIsScanPending } from '@/features/scan-library';
 import { useIsAnimationEnabled } from '@/shared/ui';
 
 import {
   AnimationContext,
   useCalendar,
   useTripsByMonth,
+  VisibilityContext,
 } from '../model/calendar-context';
 import { SECTION_GAP } from '../model/month-metrics';
 import type { YearMonth } from '../model/year-month';
@@ -27,18 +29,23 @@ interface MonthViewProps {
   isVisible: boolean;
 }
 
-/** A month's title, banner and grid, as high as `getMonthHeight`. It animates only while visible. */
+/** A month's title, banner and grid, as high as `getMonthHeight`. It animates only while visible, and not during a scan. */
 export function MonthView({ month, isVisible }: MonthViewProps) {
-  const isAnimated = useDeferredValue(useIsAnimationEnabled() && isVisible);
+  const isScanPending = useIsScanPending();
+  const isAnimated = useDeferredValue(
+    useIsAnimationEnabled() && isVisible && !isScanPending
+  );
   const trips = useTripsByMonth().get(month) ?? [];
   // An off-screen month mounts in time slices.
   const [isMounted, setIsMounted] = useState(false);
   if (isVisible && !isMounted) setIsMounted(true);
   useEffect(() => startTransition(() => setIsMounted(true)), []);
   return (
-    <AnimationContext value={isAnimated}>
-      {isMounted && <MonthContent month={month} trips={trips} />}
-    </AnimationContext>
+    <VisibilityContext value={isVisible}>
+      <AnimationContext value={isAnimated}>
+        {isMounted && <MonthContent month={month} trips={trips} />}
+      </AnimationContext>
+    </VisibilityContext>
   );
 }
 

@@ -19,6 +19,7 @@ const OUTER_HIT_SLOP = 12.5;
 const ONE_DAY_PADDING = 2;
 const MULTI_DAY_PADDING = 8;
 const PLANE_SIZE = 9;
+const STACKED_PLANE_SIZE = 6;
 /** The icon, its gap and the dashed border. */
 const PLANE_WIDTH = PLANE_SIZE + 3;
 
@@ -42,6 +43,7 @@ export function TripBand({ segment, laneCount }: TripBandProps) {
   const padding = isOneDay ? ONE_DAY_PADDING : MULTI_DAY_PADDING;
   const startRadius = hasStart ? frame.height / 2 : CONTINUATION_RADIUS;
   const endRadius = hasEnd ? frame.height / 2 : CONTINUATION_RADIUS;
+  const Label = isFlownOver ? FlownOverLabel : GroundLabel;
 
   return (
     <Touchable
@@ -63,11 +65,10 @@ export function TripBand({ segment, laneCount }: TripBandProps) {
         ...(!isFlownOver && { backgroundColor: getAreaColor(groupingKey) }),
       }}
     >
-      <BandLabel
+      <Label
         name={name}
         width={frame.width - 2 * padding}
         fontScale={metrics.fontScale}
-        isFlownOver={isFlownOver}
       />
     </Touchable>
   );
@@ -77,40 +78,63 @@ interface BandLabelProps {
   name: string;
   width: number;
   fontScale: number;
-  isFlownOver: boolean;
 }
 
-function BandLabel({ name, width, fontScale, isFlownOver }: BandLabelProps) {
-  // The name takes priority over the icon; the dashed border still marks the band.
-  const hasPlane =
-    isFlownOver &&
-    !fitBandLabel(name, width - PLANE_WIDTH, fontScale).isTruncated;
-  const { lines, fontSize } = fitBandLabel(
-    name,
-    hasPlane ? width - PLANE_WIDTH : width,
-    fontScale
+function GroundLabel({ name, width, fontScale }: BandLabelProps) {
+  return (
+    <LabelLines {...fitBandLabel(name, width, fontScale)} color="surface" />
   );
-  const color = isFlownOver ? 'foreground-secondary' : 'surface';
-  const textLines = lines.map((line, index) => (
+}
+
+/** The icon goes beside the name, else above it. A name that needs the whole band replaces the icon. */
+function FlownOverLabel({ name, width, fontScale }: BandLabelProps) {
+  const color = 'foreground-secondary';
+  const inlineLabel = fitBandLabel(name, width - PLANE_WIDTH, fontScale);
+  const isInline = !inlineLabel.isTruncated;
+  const { lines } = isInline
+    ? inlineLabel
+    : fitBandLabel(name, width, fontScale);
+  return (
+    <View
+      className={`max-w-full items-center ${isInline ? 'flex-row gap-px' : ''}`}
+    >
+      {(isInline || lines.length === 1) && (
+        <Icon
+          icon={Plane}
+          size={isInline ? PLANE_SIZE : STACKED_PLANE_SIZE}
+          color={color}
+          fill={color}
+        />
+      )}
+      <View className="max-w-full">
+        <LabelLines
+          lines={lines}
+          fontSize={inlineLabel.fontSize}
+          color={color}
+        />
+      </View>
+    </View>
+  );
+}
+
+interface LabelLinesProps {
+  lines: readonly string[];
+  fontSize: number;
+  color: 'surface' | 'foreground-secondary';
+}
+
+function LabelLines({ lines, fontSize, color }: LabelLinesProps) {
+  const lineHeight = fontSize * (lines.length > 1 ? 1.08 : 1.25);
+  return lines.map((line, index) => (
     <Text
       key={index}
       weight="semibold"
       color={color}
       numberOfLines={1}
       allowFontScaling={false}
-      style={{
-        fontSize,
-        lineHeight: fontSize * (lines.length > 1 ? 1.08 : 1.3),
-      }}
+      style={{ fontSize, lineHeight }}
     >
       {line}
     </Text>
   ));
-  if (!hasPlane) return textLines;
-  return (
-    <View className="flex-row items-center gap-px">
-      <Icon icon={Plane} size={PLANE_SIZE} color={color} fill={color} />
-      <View>{textLines}</View>
-    </View>
-  );
 }
