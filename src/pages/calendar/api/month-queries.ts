@@ -4,7 +4,7 @@ import { usePhotoQuery } from '@/entities/photo';
 import { useTripRepository, type Trip } from '@/entities/trip';
 
 import { selectBannerSlides } from '../model/banner-slides';
-import { VisibilityContext } from '../model/calendar-context';
+import { UrgentRenderContext } from '../model/calendar-context';
 import {
   countDays,
   getMonthDate,
@@ -14,10 +14,9 @@ import {
 
 const THUMBNAILS_PER_DAY = 6;
 
-/** An off-screen month renders in time slices. A visible one does not, because scan progress would keep restarting it. */
-function useDeferredOffScreen<Value>(value: Value): Value {
+function useDeferredUnlessUrgent<Value>(value: Value): Value {
   const deferredValue = useDeferredValue(value);
-  return useContext(VisibilityContext) ? value : deferredValue;
+  return useContext(UrgentRenderContext) ? value : deferredValue;
 }
 
 /** Undefined while loading. */
@@ -29,7 +28,7 @@ export function useDayPreviews(month: YearMonth) {
       THUMBNAILS_PER_DAY
     )
   );
-  return useDeferredOffScreen(data);
+  return useDeferredUnlessUrgent(data);
 }
 
 /** Slides from the photos that `trips` have in `month`. Undefined while loading. */
@@ -48,5 +47,5 @@ export function useBannerSlides(month: YearMonth, trips: readonly Trip[]) {
       return selectBannerSlides(await Promise.all(trips.map(readCandidates)));
     }
   );
-  return useDeferredOffScreen(data);
+  return useDeferredUnlessUrgent(data);
 }

@@ -24,8 +24,8 @@ export const [CalendarContext, useCalendar] =
 export const [TripsByMonthContext, useTripsByMonth] =
   createRequiredContext<TripsByMonth>('TripsByMonthContext');
 
-/** True while the enclosing month is on screen. */
-export const VisibilityContext = createContext(false);
+/** False when the enclosing month should render in time slices. */
+export const UrgentRenderContext = createContext(false);
 
 /** True while the enclosing month may run looping animation. */
 export const AnimationContext = createContext(false);

@@ -16,7 +16,7 @@ import {
   AnimationContext,
   useCalendar,
   useTripsByMonth,
-  VisibilityContext,
+  UrgentRenderContext,
 } from '../model/calendar-context';
 import { SECTION_GAP } from '../model/month-metrics';
 import type { YearMonth } from '../model/year-month';
@@ -36,16 +36,18 @@ export function MonthView({ month, isVisible }: MonthViewProps) {
     useIsAnimationEnabled() && isVisible && !isScanPending
   );
   const trips = useTripsByMonth().get(month) ?? [];
-  // An off-screen month mounts in time slices.
-  const [isMounted, setIsMounted] = useState(false);
-  if (isVisible && !isMounted) setIsMounted(true);
+  // Scan progress would keep restarting a time-sliced render of a visible month.
+  const [wasVisibleOnMount] = useState(isVisible);
+  const isUrgent = wasVisibleOnMount || (isVisible && isScanPending);
+  const [isMounted, setIsMounted] = useState(isUrgent);
+  if (isUrgent && !isMounted) setIsMounted(true);
   useEffect(() => startTransition(() => setIsMounted(true)), []);
   return (
-    <VisibilityContext value={isVisible}>
+    <UrgentRenderContext value={isUrgent}>
       <AnimationContext value={isAnimated}>
         {isMounted && <MonthContent month={month} trips={trips} />}
       </AnimationContext>
-    </VisibilityContext>
+    </UrgentRenderContext>
   );
 }
 
