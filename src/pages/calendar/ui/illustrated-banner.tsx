@@ -10,13 +10,21 @@ import { MAX_GRID_FONT_SCALE } from '../model/month-metrics';
 interface IllustratedBannerProps {
   title: string;
   subtitle?: string;
+  testID: string;
 }
 
 /** Takes the photo banner's place: a house below hills, drawn in the theme color. */
-export function IllustratedBanner({ title, subtitle }: IllustratedBannerProps) {
+export function IllustratedBanner({
+  title,
+  subtitle,
+  testID,
+}: IllustratedBannerProps) {
   const { swatch, tint } = THEME_COLORS[useContext(ThemeColorContext)];
   return (
-    <View className="flex-1 overflow-hidden rounded-container border border-separator bg-surface">
+    <View
+      testID={testID}
+      className="flex-1 overflow-hidden rounded-container border border-separator bg-surface"
+    >
       <View aria-hidden className="absolute inset-0">
         <Svg
           width="100%"

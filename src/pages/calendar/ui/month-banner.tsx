@@ -36,14 +36,14 @@ function TripsBanner({ month, trips }: MonthBannerProps) {
 function EmptyBanner() {
   const { t } = useTranslation('calendar');
   const hasTrips = useTripsByMonth().size > 0;
-  if (useIsScanPending())
-    return <IllustratedBanner title={t('findingTrips')} />;
-  return hasTrips ? (
+  const isScanPending = useIsScanPending();
+  const caption = hasTrips
+    ? { title: t('emptyMonthTitle'), subtitle: t('emptyMonthDescription') }
+    : { title: t('noTrips') };
+  return (
     <IllustratedBanner
-      title={t('quietTitle')}
-      subtitle={t('quietDescription')}
+      testID={hasTrips ? 'month-without-trips' : 'library-without-trips'}
+      {...(isScanPending ? { title: t('findingTrips') } : caption)}
     />
-  ) : (
-    <IllustratedBanner title={t('noTrips')} />
   );
 }
