@@ -1,3 +1,4 @@
+export { getAreaOpacity } from './model/area-opacity';
 export { fitCameraWithMargin } from './model/camera';
 export { createPathBuilder, selectDetail } from './model/path-builder';
 export { withMapContainer, type MeasuredMapProps } from './ui/map-container';

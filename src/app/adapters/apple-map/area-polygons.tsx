@@ -2,8 +2,11 @@ import sortBy from 'lodash/sortBy';
 import { memo } from 'react';
 
 import { useRegionIndex, type Polygon, type Ring } from '@/entities/region';
-import { createPathBuilder, selectDetail } from '@/features/render-svg-map';
-import { MAP_AREA_OPACITIES } from '@/shared/config';
+import {
+  createPathBuilder,
+  getAreaOpacity,
+  selectDetail,
+} from '@/features/render-svg-map';
 import {
   getVisibleBounds,
   getZoom,
@@ -28,11 +31,10 @@ const AreaPolygon = memo(function AreaPolygon({
   maps,
   code,
   color,
-  isFaint,
+  opacity,
   polygon,
-}: MapArea & { maps: NativeMaps; polygon: Polygon }) {
+}: MapArea & { maps: NativeMaps; opacity: number; polygon: Polygon }) {
   const [coordinates, ...holes] = polygon.rings.map(toLatLngList);
-  const opacity = MAP_AREA_OPACITIES[isFaint ? 'faint' : 'regular'];
   const translucentColor =
     color +
     Math.round(opacity * 255)
@@ -73,7 +75,8 @@ export const AreaPolygons = memo(function AreaPolygons({
   const visibleCodes = new Set(
     regions.flatMap(({ code, countryCode }) => [code, countryCode])
   );
-  const detail = selectDetail(getZoom(camera));
+  const zoom = Math.round(getZoom(camera));
+  const detail = selectDetail(zoom);
 
   /** A whole country at high detail has too many vertices, so its visible regions replace it. */
   const listOutlineCodes = (areaCode: string) =>
@@ -99,6 +102,12 @@ export const AreaPolygons = memo(function AreaPolygons({
   return sortBy(shapes, 'sizeRank')
     .slice(0, MAX_POLYGON_COUNT)
     .map(({ key, area, polygon }) => (
-      <AreaPolygon key={key} maps={maps} polygon={polygon} {...area} />
+      <AreaPolygon
+        key={key}
+        maps={maps}
+        polygon={polygon}
+        opacity={getAreaOpacity(area, zoom)}
+        {...area}
+      />
     ));
 });

@@ -24,7 +24,7 @@ function clampResolution(resolution: number, size: ViewSize): number {
   return Math.min(Math.max(resolution, MIN_RESOLUTION), 1 / size.width);
 }
 
-export function clampCamera(camera: Camera, size: ViewSize): Camera {
+function clampCamera(camera: Camera, size: ViewSize): Camera {
   'worklet';
   const resolution = clampResolution(camera.resolution, size);
   const minY = Math.min((size.height * resolution) / 4, 0.45);

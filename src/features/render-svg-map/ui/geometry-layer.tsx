@@ -1,34 +1,21 @@
 import { Fragment, memo, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { useRegionIndex } from '@/entities/region';
-import { COLORS, MAP_AREA_OPACITIES, MAP_COLORS } from '@/shared/config';
+import { COLORS, MAP_COLORS } from '@/shared/config';
 import { getZoom, type Camera } from '@/shared/lib/geo';
 import type { MapArea } from '@/shared/ports';
 
+import { getAreaOpacity, LOCAL_ZOOM } from '../model/area-opacity';
 import { getCameraTransform } from '../model/camera';
 import { buildScene, type Scene } from '../model/scene';
 import { OVERSCAN, type MapView } from './use-camera';
 
-/** From here on one area fills the view, so it is shaded lightly and undrawn edges are likely land. */
-const LOCAL_ZOOM = 10;
-const COUNTRY_ZOOM = 5;
-
 function ScenePaths({ scene, zoom }: { scene: Scene; zoom: number }) {
   const { countries, areas, gridPath, unitsPerPoint } = scene;
   const borderWidth = Math.min(1 + zoom / 4, 2);
-  const { regular, faint } = MAP_AREA_OPACITIES;
-  const areaOpacity = interpolate(
-    zoom,
-    [COUNTRY_ZOOM, LOCAL_ZOOM],
-    [regular, faint],
-    'clamp'
-  );
   return (
     <G strokeLinejoin="round" strokeWidth={0.7 * unitsPerPoint}>
       {countries.map(({ code, path }) => (
@@ -47,13 +34,13 @@ function ScenePaths({ scene, zoom }: { scene: Scene; zoom: number }) {
           />
         </Fragment>
       ))}
-      {areas.map(({ code, color, isFaint, path }) => (
+      {areas.map((area) => (
         <Path
-          key={code}
-          testID={`map-area-${code}`}
-          d={path}
-          fill={color}
-          fillOpacity={isFaint ? faint : areaOpacity}
+          key={area.code}
+          testID={`map-area-${area.code}`}
+          d={area.path}
+          fill={area.color}
+          fillOpacity={getAreaOpacity(area, zoom)}
           stroke={COLORS.surface}
           strokeOpacity={0.8}
         />
@@ -125,6 +112,7 @@ export const GeometryLayer = memo(function GeometryLayer({
     <View
       aria-hidden
       className="pointer-events-none absolute inset-0"
+      // Shows beyond the drawn map during a fast movement.
       style={{
         backgroundColor: zoom >= LOCAL_ZOOM ? MAP_COLORS.land : MAP_COLORS.sea,
       }}
