@@ -1,6 +1,7 @@
 import { formatInTimeZone } from 'date-fns-tz';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './durations';
+import { resolveZoneId } from './zone-id';
 
 /** No zone changes its offset and reverts the change within this interval. */
 const SAMPLE_INTERVAL_MS = 7 * DAY_MS;
@@ -17,7 +18,7 @@ const intervalsByZone = new Map<string, Map<number, OffsetInterval>>();
 function readOffsetMs(utcMs: number, tzId: string): number {
   // The `xxx` token is derived from the instant. `getTimezoneOffset` and the date tokens pass
   // through the phone's zone and can be wrong near that zone's daylight saving changes.
-  const offset = formatInTimeZone(utcMs, tzId, 'xxx');
+  const offset = formatInTimeZone(utcMs, resolveZoneId(tzId), 'xxx');
   const magnitudeMs =
     Number(offset.slice(1, 3)) * HOUR_MS +
     Number(offset.slice(4, 6)) * MINUTE_MS;
