@@ -17,7 +17,9 @@ async function startServer() {
   await (values.production
     ? startProductionServer(port)
     : startDevelopmentServer(port));
-  console.log(`\nTabiobi is ready at http://localhost:${port}\n`);
+  const url = `http://localhost:${port}`;
+  console.log(`\nTabiobi is ready at ${url}`);
+  console.log(`To start on the calendar, open ${url}/?onboarding=skip\n`);
 }
 
 // Exiting explicitly runs the 'exit' handlers that stop child processes.
