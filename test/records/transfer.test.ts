@@ -39,7 +39,6 @@ test('imports the notes and places of an export saved with a BOM and CRLF, once'
     outcome: 'imported',
     noteCount: 3,
     placeCount: 1,
-    skippedCount: 0,
   });
   await waitForSync();
   expect(getNotes(phoneB).dayNotes).toEqual(getNotes(phoneA).dayNotes);
@@ -48,19 +47,54 @@ test('imports the notes and places of an export saved with a BOM and CRLF, once'
   expect(await importFile(phoneB, text)).toMatchObject({
     noteCount: 0,
     placeCount: 0,
-    skippedCount: 4,
   });
 });
 
-test('keeps edits and deletions that are later than the export', async () => {
+test('keeps edits that are later than the export', async () => {
   const { phoneA, text } = await createExport();
+  const [{ id }] = getPlaces(phoneA).skipPlaces;
   await getNotes(phoneA).saveNote(DAY, 'edited');
-  await getNotes(phoneA).saveNote(NEXT_DAY, '');
+  await getPlaces(phoneA).updateSkipPlace(id, { ...HOME, radiusM: 300 });
   await importFile(phoneA, text);
-  expect([readNoteText(phoneA, DAY), readNoteText(phoneA, NEXT_DAY)]).toEqual([
-    'edited',
-    undefined,
-  ]);
+  expect(readNoteText(phoneA, DAY)).toBe('edited');
+  expect(getPlaces(phoneA).skipPlaces).toMatchObject([{ radiusM: 300 }]);
+});
+
+test('restores deleted notes and places on both phones', async () => {
+  const { phoneA, phoneB, text, connectPhones, waitForSync } =
+    await createExport();
+  const { skipPlaces } = getPlaces(phoneA);
+  await getNotes(phoneA).saveNote(NEXT_DAY, '');
+  await getNotes(phoneA).saveNote(
+    { type: 'photo', photo: phoneA.photos[0] },
+    ''
+  );
+  await getPlaces(phoneA).deleteSkipPlace(skipPlaces[0].id);
+  await connectPhones();
+  expect(await importFile(phoneB, text)).toMatchObject({
+    noteCount: 2,
+    placeCount: 1,
+  });
+  await waitForSync();
+  for (const phone of [phoneA, phoneB]) {
+    expect(readNoteText(phone, NEXT_DAY)).toBe('temple');
+    expect(readNoteText(phone, { type: 'photo', photo: phone.photos[0] })).toBe(
+      'gate'
+    );
+    expect(getPlaces(phone).skipPlaces).toEqual(skipPlaces);
+  }
+});
+
+test('a restored note loses to an offline edit made after its deletion', async () => {
+  const { phoneA, phoneB, text, connectPhones, waitForSync } =
+    await createExport();
+  await getNotes(phoneA).saveNote(DAY, '');
+  await waitForSync();
+  await getNotes(phoneB).saveNote(DAY, 'rewritten');
+  await waitForSync();
+  await importFile(phoneA, text);
+  await connectPhones();
+  expect(readNoteText(phoneB, DAY)).toBe('rewritten');
 });
 
 test('syncs imported notes to the other phone', async () => {

@@ -37,6 +37,7 @@ export function createSkipPlaceStore(recordStore: RecordStore): SkipPlaceStore {
     recordStore.openCollection({
       name: SKIP_PLACE_COLLECTION,
       getSchema: () => storedPlaceSchema,
+      isDeleted: ({ fields }) => fields === null,
     });
 
   function listSkipPlaces(): SkipPlace[] {

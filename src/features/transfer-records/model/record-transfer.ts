@@ -17,11 +17,9 @@ import {
 export type ImportResult =
   | {
       outcome: 'imported';
-      /** Added or updated. */
+      /** Added, updated or restored. */
       noteCount: number;
       placeCount: number;
-      /** Records that this phone already has, or has changed or deleted since the export. */
-      skippedCount: number;
     }
   | { outcome: 'canceled' | FileRejection };
 
@@ -87,7 +85,6 @@ export function createRecordTransfer({
       outcome: 'imported',
       noteCount,
       placeCount: changedIds.length - noteCount,
-      skippedCount: records.length - changedIds.length,
     };
   }
 

@@ -10,6 +10,7 @@ import {
   type VersionValidator,
 } from './entry-storage';
 import type { MergePolicy, RecordEntry } from './record-entry';
+import type { RecordVersion } from './record-version';
 
 /** `collectionName:key` in at most 255 printable ASCII characters. */
 const RECORD_ID_PATTERN = /^(?=[!-~]{3,255}$)([a-zA-Z]+):(.+)$/;
@@ -20,6 +21,8 @@ export interface CollectionDefinition<Value> {
   getSchema(key: string): ZodType<Value> | undefined;
   /** Whether to keep this device's value when a concurrent one replaces it. The default is false. */
   isRestorable?(replacedValue: Value, winningValue: Value | null): boolean;
+  /** Whether `value` marks a deletion, in a collection that keeps more than a tombstone. */
+  isDeleted?(value: Value): boolean;
 }
 
 export interface EntryTransaction {
@@ -59,9 +62,19 @@ export function createRecordTable(
     return result.success ? { ...version, value: result.data } : null;
   };
 
+  function getDefinition(recordId: string) {
+    return definitions.get(recordId.split(':', 1)[0]);
+  }
+
   function getMergePolicy(recordId: string): MergePolicy {
-    const definition = definitions.get(recordId.split(':', 1)[0]);
-    return { deviceId: getDeviceId(), isRestorable: definition?.isRestorable };
+    const isRestorable = getDefinition(recordId)?.isRestorable;
+    return { deviceId: getDeviceId(), isRestorable };
+  }
+
+  function isDeletion(recordId: string, { value }: RecordVersion): boolean {
+    return (
+      value === null || (getDefinition(recordId)?.isDeleted?.(value) ?? false)
+    );
   }
 
   function load(): Promise<void> {
@@ -106,6 +119,7 @@ export function createRecordTable(
     launchId: createUuid(),
     getDeviceId,
     getMergePolicy,
+    isDeletion,
     load,
     registerCollection,
     runTransaction,
