@@ -118,6 +118,13 @@ describe('border runs', () => {
     ]);
   });
 
+  test('a merged run does not merge again as the B run of a third region', () => {
+    const pointC = { ...MATSUMOTO, regionCode: 'JP-16' };
+    expect(
+      describeTrips(spaceHourly([pointC, ...createRidge(0, 1, 0), pointC]))
+    ).toEqual(['JP-16 p0', 'JP-20 p1 p2 p3', 'JP-16 p4']);
+  });
+
   test('each B photo may be near either A photo', () => {
     const points = [
       createPointA(0),
@@ -194,6 +201,16 @@ describe('day trips near home', () => {
     expect(
       findTrips([[0, MATSUMOTO]], { homeRegion: 'JP-20', skipPlaces })
     ).toMatchObject([{ isDayTripNearHome: false, cityId: null }]);
+  });
+
+  test('a boat trip with most photos on open sea is named after the port', () => {
+    const port = { lat: 35.7347, lon: 140.8268 };
+    const offshore = { lat: 35.7, lon: 141.3 };
+    const [trip] = findTrips(spaceHourly([port, offshore, offshore]), {
+      homeRegion: 'JP-12',
+      skipPlaces: [createPointPlace({ lat: 35.72, lon: 140.65 })],
+    });
+    expect(regionIndex.getCity(trip.cityId).name.en).toBe('Choshi');
   });
 
   test('a point place abroad gives no day trip', () => {

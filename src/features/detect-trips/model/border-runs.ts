@@ -34,22 +34,28 @@ function* isAlongBorder(
   return isNear;
 }
 
-/** Merges domestic runs A, B, A into the first A, which is mutated, when B stays at the border. */
+/**
+ * Merges domestic runs A, B, A into the first A, which is mutated, when B stays at the border. It is
+ * a single pass: a merged run can be the next A, but never a B.
+ */
 export function* mergeBorderRuns(
   runs: readonly PhotoGroup[]
 ): SlicedTask<PhotoGroup[]> {
   const groups: PhotoGroup[] = [];
+  let mergedRun: PhotoGroup | undefined;
   for (const [index, run] of runs.entries()) {
     if (index % RUNS_PER_STEP === 0) yield;
     const before = groups.at(-2);
     const middle = groups[groups.length - 1];
     if (
       before?.groupingKey === run.groupingKey &&
+      middle !== mergedRun &&
       isContinuous(before, middle) &&
       isContinuous(middle, run) &&
       (yield* isAlongBorder(before, middle, run))
     ) {
       groups.pop();
+      mergedRun = before;
       for (const photo of middle.photos.concat(run.photos))
         before.photos.push(photo);
     } else {

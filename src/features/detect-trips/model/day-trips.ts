@@ -1,10 +1,14 @@
+import minBy from 'lodash/minBy';
+
 import type { LocatedPhoto } from '@/entities/photo/index.domain';
 import type { RegionIndex } from '@/entities/region/index.domain';
 import { isPlaceValidOn } from '@/entities/skip-place/index.domain';
 import type { LocalDate } from '@/shared/lib/date';
 import {
+  type Coordinates,
   createCircleIndex,
   getPointBounds,
+  getSeparationKm,
   growBounds,
   isWithinKm,
 } from '@/shared/lib/geo';
@@ -16,6 +20,25 @@ const DAY_TRIP_RADIUS_KM = 80;
 /** The side of a square that contains the day trip circle, also where meridians converge. */
 const SEARCH_BOUNDS_KM = 2.2 * DAY_TRIP_RADIUS_KM;
 const PHOTOS_PER_STEP = 1000;
+
+/** The city at `densestPoint`. When that is on open sea, the city of the nearest photo on land. */
+export function findDayTripCityId(
+  densestPoint: Coordinates,
+  photos: readonly LocatedPhoto[],
+  regionIndex: RegionIndex
+): number | null {
+  const { cityId } = regionIndex.locatePoint(
+    densestPoint.lat,
+    densestPoint.lon
+  );
+  if (cityId !== null) return cityId;
+  const { lat, lon } =
+    minBy(
+      photos.filter((photo) => photo.regionCode !== null),
+      (photo) => getSeparationKm(photo, densestPoint)
+    ) ?? densestPoint;
+  return regionIndex.locatePoint(lat, lon).cityId;
+}
 
 /** Returns a check for a group whose photos are all on `localDate`. */
 export function* createDayTripCheck(

@@ -9,7 +9,7 @@ import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
 
 import { findAirborneCandidates } from './airborne-candidates';
 import { mergeBorderRuns } from './border-runs';
-import { createDayTripCheck } from './day-trips';
+import { createDayTripCheck, findDayTripCityId } from './day-trips';
 import { findDensestCell } from './densest-cell';
 import { createGroundEvidenceCheck } from './ground-evidence';
 import { groupPhotos } from './grouping';
@@ -70,7 +70,11 @@ function* createTrips(
       isFlownOver,
       isDayTripNearHome,
       cityId: isDayTripNearHome
-        ? regionIndex.locatePoint(densestLat, densestLon).cityId
+        ? findDayTripCityId(
+            { lat: densestLat, lon: densestLon },
+            photos,
+            regionIndex
+          )
         : null,
     };
     entries.push({ firstPhoto: photos[0], trip });
