@@ -51,7 +51,7 @@ export function readInput(
       'Expected a scenario file or a directory, received a photo'
     );
   return parseScenario(
-    new TextDecoder().decode(readFileSync(inputPath)),
+    new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(inputPath)),
     regionIndex
   );
 }

@@ -102,7 +102,10 @@ function createScenarioSchema(regionIndex: RegionIndex) {
       }
     );
   const commonFields = {
-    label: z.string().default(''),
+    label: z
+      .string()
+      .nullish()
+      .transform((label) => label ?? ''),
     validFrom: optionalDate,
     validTo: optionalDate,
   };

@@ -90,6 +90,7 @@ describe('detect-trips', () => {
       [],
       'photos[0].lat',
     ],
+    ['a UTF-16 file', Buffer.from('\ufeff{}', 'utf16le'), [], 'utf-8'],
     ['an unknown home', '{"photos": []}', ['--home', 'JP-99'], 'JP-99'],
   ])(
     'exits with 1 and names the cause of %s',
@@ -132,6 +133,13 @@ describe('parseScenario', () => {
     ],
   ])('names an invalid %s', (field, fields) => {
     expect(() => parseFields(fields)).toThrow(`at ${field}`);
+  });
+
+  test('accepts null for the unused fields of a place', () => {
+    const place = { ...point, label: null, regionCode: null, validTo: null };
+    expect(parseFields({ skipPlaces: [place] }).skipPlaces).toMatchObject([
+      point,
+    ]);
   });
 
   test.each([
