@@ -58,7 +58,10 @@ export function runScenario(
     regionIndex
   );
   const home = scenario.home ??
-    suggestHome(photos) ?? { homeCountry: null, homeRegion: null };
+    runToCompletion(suggestHome(photos, regionIndex)) ?? {
+      homeCountry: null,
+      homeRegion: null,
+    };
   const suggestions = applySuggestedSkipPlaces
     ? runToCompletion(
         suggestSkipPlaces(photos, scenario.skipPlaces, regionIndex)

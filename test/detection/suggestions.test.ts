@@ -7,13 +7,16 @@ import {
   suggestSkipPlaces,
 } from '@/features/suggest-skip-places/index.domain';
 import { addDays } from '@/shared/lib/date';
+import { getSeparationKm } from '@/shared/lib/geo';
 import { runToCompletion } from '@/shared/lib/task';
 
-import { generateLibrary } from '../../dev/simulation';
+import { createSampleLibrary, SAMPLE_HOME } from '../../dev/sample-library';
+import { createRandom, generateLibrary } from '../../dev/simulation';
 import {
   createPhotos,
   createPointPlace,
   DAY_MINUTES,
+  HOUR_MINUTES,
   KYOTO,
   listEligiblePhotos,
   MATSUMOTO,
@@ -31,13 +34,16 @@ const SAITAMA = { lat: 35.906, lon: 139.624 };
 const isWeekday = (day) => day % 7 >= 2;
 const getDate = (day) => addDays('2024-06-01', day);
 
-/** `getPoints` returns the point or points of the day's photos. */
+/** `getPoints` returns the point or points of the day's photos, each with an optional `hour` in Japan. */
 function createDailyPhotos(dayCount, getPoints) {
   return createPhotos(
     range(dayCount).flatMap((day) =>
       [getPoints(day)]
         .flat()
-        .map((point, index) => [day * DAY_MINUTES + index, point])
+        .map(({ hour = 9, ...point }, index) => [
+          day * DAY_MINUTES + (hour - 9) * HOUR_MINUTES + index,
+          point,
+        ])
     )
   );
 }
@@ -47,6 +53,41 @@ function findSuggestions(photos, existingPlaces = []) {
     suggestSkipPlaces(photos, existingPlaces, regionIndex)
   );
 }
+
+function findHome(photos) {
+  return runToCompletion(suggestHome(photos, regionIndex));
+}
+
+function detectWithSuggestions(photos) {
+  const skipPlaces = findSuggestions(photos).map(({ place, role }) =>
+    skipPlaceFieldsSchema.parse({ ...place, label: role })
+  );
+  return runDetection(photos, { ...findHome(photos), skipPlaces }).trips;
+}
+
+test('the sample library has the same trips with the suggestions as with its preset home', () => {
+  const photos = listEligiblePhotos(createSampleLibrary());
+  const trips = detectWithSuggestions(photos);
+  expect(trips).toEqual(runDetection(photos, SAMPLE_HOME).trips);
+  expect(
+    trips
+      .filter(({ startDate }) => startDate >= '2026-12-01')
+      .map(({ cityId, groupingKey, startDate, endDate, isFlownOver }) => [
+        cityId === null ? groupingKey : regionIndex.getCity(cityId).name.en,
+        startDate,
+        endDate,
+        isFlownOver,
+      ])
+  ).toEqual([
+    ['TR', '2026-12-01', '2026-12-01', true],
+    ['TR', '2026-12-01', '2026-12-01', true],
+    ['FR', '2026-12-02', '2026-12-06', false],
+    ['DE', '2026-12-07', '2026-12-10', false],
+    ['Ome', '2026-12-13', '2026-12-13', false],
+    ['JP-23', '2026-12-18', '2026-12-19', false],
+    ['JP-47', '2026-12-27', '2026-12-30', false],
+  ]);
+});
 
 describe.each(['oneHome', 'commuter', 'move', 'noFixedHome'])(
   'profile %s',
@@ -62,14 +103,9 @@ describe.each(['oneHome', 'commuter', 'move', 'noFixedHome'])(
       (options) => {
         for (const seed of [11, 12]) {
           const library = generateLibrary({ ...options, seed, profile });
-          const photos = listEligiblePhotos(library.assets);
-          const skipPlaces = findSuggestions(photos).map(({ place, role }) =>
-            skipPlaceFieldsSchema.parse({ ...place, label: role })
+          const trips = detectWithSuggestions(
+            listEligiblePhotos(library.assets)
           );
-          const { trips } = runDetection(photos, {
-            ...suggestHome(photos),
-            skipPlaces,
-          });
           expect(
             Math.abs(countTrips(trips).tripCount / library.tripCount - 1)
           ).toBeLessThanOrEqual(0.05);
@@ -107,6 +143,50 @@ describe('suggestSkipPlaces', () => {
     expect(findSuggestions(photos)).toMatchObject([
       { role: 'home', place: SAITAMA },
       { role: 'work', place: TOKYO },
+    ]);
+  });
+
+  test('a workplace is not the home when the photos at home are scattered', () => {
+    const random = createRandom(1);
+    const photos = createDailyPhotos(700, (day) =>
+      isWeekday(day) ? TOKYO : random.pickPointNear(SAITAMA, 9)
+    );
+    const [home, ...otherPlaces] = findSuggestions(photos);
+    expect(getSeparationKm(home.place, SAITAMA)).toBeLessThan(3);
+    expect(otherPlaces).toMatchObject([{ role: 'work', place: TOKYO }]);
+  });
+
+  test('a routine place 20 km from home does not widen the home', () => {
+    const secondPoint = moveNorth(TOKYO, 20);
+    const photos = createDailyPhotos(300, (day) =>
+      day % 3 === 0 ? secondPoint : TOKYO
+    );
+    expect(findSuggestions(photos)).toMatchObject([
+      { role: 'home', place: { ...TOKYO, radiusM: 500 } },
+      { role: 'other', place: { ...secondPoint, radiusM: 500 } },
+    ]);
+  });
+
+  test('day trips beyond the workplace do not widen it', () => {
+    const tripDistancesKm = { 70: 40, 350: 43, 630: 46 };
+    const photos = createDailyPhotos(1000, (day) =>
+      moveNorth(TOKYO, tripDistancesKm[day] ?? (isWeekday(day) ? 30 : 0))
+    );
+    expect(findSuggestions(photos)[1]).toMatchObject({
+      role: 'work',
+      place: { radiusM: 500 },
+    });
+  });
+
+  test('a move within an area is found when the first home spans two neighborhoods', () => {
+    const photos = createDailyPhotos(900, (day) => {
+      if (day >= 600) return moveNorth(TOKYO, 20);
+      const isNorth = day < 300 ? day % 10 === 0 : day % 10 !== 0;
+      return moveNorth(TOKYO, isNorth ? 3 : 0);
+    });
+    expect(findSuggestions(photos)).toMatchObject([
+      { role: 'home', place: { validTo: getDate(599) } },
+      { role: 'home', place: { validFrom: getDate(600) } },
     ]);
   });
 
@@ -240,11 +320,23 @@ describe('suggestHome', () => {
       (day) => (isWeekday(day) ? TOKYO : SAITAMA),
       'JP-11',
     ],
+    [
+      'every day is spent in another prefecture and some evenings at home',
+      300,
+      (day) => (day % 3 === 0 ? [TOKYO, { ...SAITAMA, hour: 20 }] : TOKYO),
+      'JP-11',
+    ],
+    [
+      'every photo is from a weekday',
+      300,
+      (day) => (isWeekday(day) ? [TOKYO, { ...SAITAMA, hour: 20 }] : []),
+      'JP-11',
+    ],
     ['the library has one photo', 1, () => NAGANO, 'JP-20'],
   ])(
     'suggests the current home when %s',
     (_, dayCount, getPoints, homeRegion) => {
-      expect(suggestHome(createDailyPhotos(dayCount, getPoints))).toEqual({
+      expect(findHome(createDailyPhotos(dayCount, getPoints))).toEqual({
         homeCountry: 'JP',
         homeRegion,
       });
@@ -257,13 +349,13 @@ describe('suggestHome', () => {
       140,
       (day) => points[Math.floor(day / 28)]
     );
-    expect(suggestHome(photos)).toEqual({
+    expect(findHome(photos)).toEqual({
       homeCountry: 'JP',
       homeRegion: null,
     });
   });
 
   test('returns null without photos', () => {
-    expect(suggestHome([])).toBeNull();
+    expect(findHome([])).toBeNull();
   });
 });

@@ -16,8 +16,8 @@ import { MAX_GAP_DAYS, MIN_WEEK_COUNT } from './residences';
 import { getMedianPosition } from './statistics';
 import type { Anchor, Cluster } from './types';
 
-const MIN_ANCHOR_SEPARATION_KM = 4;
-const MAX_COMMUTE_KM = 100;
+export const MIN_ANCHOR_SEPARATION_KM = 4;
+export const MAX_COMMUTE_KM = 100;
 const MIN_REMOTE_WEEK_SHARE = 0.6;
 const MIN_REMOTE_SPAN_DAYS = 180;
 
@@ -35,6 +35,11 @@ const MIN_ROUTINE_SCORE = 5;
 
 function getWorkScore(days: number[]): number {
   return sumBy(days, (day) => (isWeekend(day) ? WEEKEND_SCORE : WEEKDAY_SCORE));
+}
+
+/** True when so few of `days` are on weekends that chance does not explain it. */
+export function hasWorkweekPattern(days: number[]): boolean {
+  return getWorkScore(days) >= MIN_WORK_SCORE;
 }
 
 function getVolumeScore(
@@ -102,7 +107,7 @@ export function* findAnchors(
         isRoutinePeriod(period, distancesKm[0], minWeekShare, habits)
       )
     ) {
-      const role = getWorkScore(days) >= MIN_WORK_SCORE ? 'work' : 'other';
+      const role = hasWorkweekPattern(days) ? 'work' : 'other';
       anchors.push({ ...getMedianPosition(visits), role });
     }
   }

@@ -1,16 +1,20 @@
 import groupBy from 'lodash/groupBy';
 
 import type { LocatedPhoto } from '@/entities/photo/index.domain';
-import { toEpochDay } from '@/shared/lib/date';
+import { HOUR_MS, toEpochDay } from '@/shared/lib/date';
 import { getDistanceKm, KM_PER_DEGREE } from '@/shared/lib/geo';
 import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
 
 import { sliceDays, sortDistinctDays } from './day-sets';
 import type { Cluster, DayRange, DaySet, Visit } from './types';
 
+export const NEIGHBORHOOD_RADIUS_KM = 2;
+export const AREA_RADIUS_KM = 25;
+
 const CELLS_PER_DEGREE = 400;
 const COLUMN_COUNT = 360 * CELLS_PER_DEGREE + 1;
 const CLUSTERS_PER_STEP = 100;
+const DEGREES_PER_HOUR = 15;
 
 type VisitGroup = Omit<Cluster, 'days'> & Partial<DaySet>;
 
@@ -19,8 +23,14 @@ function countDays(group: VisitGroup): number {
   return (group.days ?? group.visits).length;
 }
 
+/** True from 18:00 to 06:00 in mean solar time, which needs no time zone. */
+function isEvening({ takenAtMs, lon }: LocatedPhoto): boolean {
+  const hour = Math.abs(takenAtMs / HOUR_MS + lon / DEGREES_PER_HOUR) % 24;
+  return hour >= 18 || hour < 6;
+}
+
 /** Reduces the photos on land to one visit per grid cell and date. */
-export function* collectCells(
+function* collectCells(
   photos: readonly LocatedPhoto[]
 ): SlicedTask<VisitGroup[]> {
   const cells = new Map<number, VisitGroup>();
@@ -42,9 +52,13 @@ export function* collectCells(
         cell = { lat, lon, visits: [] };
         cells.set(key, cell);
       }
-      const lastVisit = cell.visits.at(-1);
-      if (lastVisit?.day === day) lastVisit.photoCount++;
-      else cell.visits.push({ lat, lon, day, photoCount: 1 });
+      let visit = cell.visits.at(-1);
+      if (visit?.day !== day) {
+        visit = { lat, lon, day, photoCount: 0, hasEveningPhoto: false };
+        cell.visits.push(visit);
+      }
+      visit.photoCount++;
+      visit.hasEveningPhoto ||= isEvening(photos[index]);
     }
   });
   return [...cells.values()];
@@ -88,6 +102,21 @@ export function* mergeNearbyGroups(
     yield;
   }
   return clusters;
+}
+
+export function* findNeighborhoods(
+  photos: readonly LocatedPhoto[]
+): SlicedTask<Cluster[]> {
+  return yield* mergeNearbyGroups(
+    yield* collectCells(photos),
+    NEIGHBORHOOD_RADIUS_KM
+  );
+}
+
+export function getEveningDays({ visits }: Cluster): Set<number> {
+  return new Set(
+    visits.filter((visit) => visit.hasEveningPhoto).map((visit) => visit.day)
+  );
 }
 
 export function sliceCluster(cluster: Cluster, range: DayRange): Cluster {

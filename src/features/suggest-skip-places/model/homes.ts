@@ -1,16 +1,24 @@
 import maxBy from 'lodash/maxBy';
+import uniqBy from 'lodash/uniqBy';
+import uniqWith from 'lodash/uniqWith';
 
 import { type Coordinates, isWithinKm } from '@/shared/lib/geo';
 import type { SlicedTask } from '@/shared/lib/task';
 
-import { mergeNearbyGroups, sliceCluster, sliceClusters } from './clusters';
+import { MIN_ANCHOR_SEPARATION_KM } from './anchors';
+import {
+  AREA_RADIUS_KM,
+  mergeNearbyGroups,
+  sliceCluster,
+  sliceClusters,
+} from './clusters';
 import { countWeeks, sliceDays, sortDistinctDays } from './day-sets';
 import { findResidences, MIN_WEEK_COUNT } from './residences';
 import { getMedianPosition } from './statistics';
 import { fillTimeline, segmentTimeline } from './timeline';
 import type { Cluster, DayRange, Residence } from './types';
+import { omitWorkplaces } from './workplaces';
 
-const AREA_RADIUS_KM = 25;
 /** A neighborhood with a smaller share of the area's days is not recognizable as the home. */
 const MIN_HOME_DAY_SHARE = 0.2;
 /** After a move within an area, each home has at least this share of its days on its own side. */
@@ -20,16 +28,20 @@ export interface Home extends Coordinates, DayRange {}
 
 /** Returns more than one home when the user moved within the area. */
 function* locateHomes(
-  residence: Residence<Cluster>,
+  residence: Residence,
   neighborhoods: readonly Cluster[]
 ): SlicedTask<Home[]> {
   const area = sliceCluster(residence.area, residence);
-  const candidates = neighborhoods.filter(
-    (neighborhood) =>
-      neighborhood.days.length >= MIN_WEEK_COUNT &&
-      isWithinKm(neighborhood, area, AREA_RADIUS_KM)
+  // Adjacent neighborhoods of one home would alternate in the timeline; the most visited is first.
+  const candidates = uniqWith(
+    neighborhoods.filter(
+      (neighborhood) =>
+        neighborhood.days.length >= MIN_WEEK_COUNT &&
+        isWithinKm(neighborhood, area, AREA_RADIUS_KM)
+    ),
+    (left, right) => isWithinKm(left, right, MIN_ANCHOR_SEPARATION_KM)
   );
-  const getOwnDays = (segment: Residence<Cluster>) =>
+  const getOwnDays = (segment: Residence) =>
     sliceDays(segment.area.days, segment);
   const timeline = yield* segmentTimeline(
     yield* sliceClusters(candidates, residence)
@@ -50,7 +62,10 @@ function* locateHomes(
     );
   const homeSegments = hasMoved ? segments : [mainSegment ?? residence];
   return fillTimeline(homeSegments, residence).map((segment) => ({
-    ...getMedianPosition(sliceCluster(segment.area, segment).visits),
+    // One visit per day, because a day trip has many more visits than a day at home.
+    ...getMedianPosition(
+      uniqBy(sliceCluster(segment.area, segment).visits, 'day')
+    ),
     firstDay: segment.firstDay,
     lastDay: segment.lastDay,
   }));
@@ -58,8 +73,9 @@ function* locateHomes(
 
 /** Finds the user's homes, in time order. */
 export function* findHomes(
-  neighborhoods: readonly Cluster[]
+  allNeighborhoods: readonly Cluster[]
 ): SlicedTask<Home[]> {
+  const neighborhoods = yield* omitWorkplaces(allNeighborhoods);
   const areas = yield* mergeNearbyGroups(neighborhoods, AREA_RADIUS_KM);
   const allDays = sortDistinctDays(areas.flatMap((area) => area.days));
   const homes: Home[] = [];

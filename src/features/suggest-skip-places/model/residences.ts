@@ -12,7 +12,7 @@ import {
   splitPeriods,
 } from './day-sets';
 import { fillTimeline, segmentTimeline } from './timeline';
-import type { DayRange, DaySet, Residence } from './types';
+import type { Cluster, DayRange, Residence } from './types';
 
 /** No place belongs to the routine with photos in fewer separate weeks. */
 export const MIN_WEEK_COUNT = 7;
@@ -24,7 +24,7 @@ const MAX_ABSENT_WEEKS = 6;
 /** With more weeks of photos only elsewhere, the user did not live in the first or last home. */
 const MAX_UNEXPLAINED_WEEKS = 26;
 const MIN_LONG_WEEK_SHARE = 0.3;
-const MIN_SHORT_WEEK_SHARE = 0.4;
+const MIN_SHORT_WEEK_SHARE = 1 / 3;
 /** The tolerated share of time away grows with each return, which marks a home. */
 const BASE_AWAY_SHARE = 0.25;
 const AWAY_SHARE_PER_RETURN = 0.025;
@@ -89,8 +89,8 @@ function isResidentPeriod(
 
 /** True for a run of frequent outings, during which a longer-lasting home has more weeks. */
 function isSecondaryTo(
-  period: Residence<DaySet>,
-  others: readonly Residence<DaySet>[]
+  period: Residence,
+  others: readonly Residence[]
 ): boolean {
   const weekCount = countWeeks(sliceDays(period.area.days, period));
   return others.some(
@@ -101,16 +101,16 @@ function isSecondaryTo(
 }
 
 /** Trims each segment to the periods in which the user lived there, and drops those without one. */
-function* confirmSegments<Area extends DaySet>(
-  segments: readonly Residence<Area>[],
+function* confirmSegments(
+  segments: readonly Residence[],
   allDays: number[],
   minSpans: MinSpans
-): SlicedTask<Residence<Area>[]> {
+): SlicedTask<Residence[]> {
   const isAbsence = ({ firstDay, lastDay }: DayRange) =>
     lastDay - firstDay >= MAX_GAP_DAYS ||
     (lastDay - firstDay > (MAX_ABSENT_WEEKS - 1) * 7 &&
       countWeeksIn(allDays, firstDay, lastDay) > MAX_ABSENT_WEEKS);
-  const confirmed: Residence<Area>[] = [];
+  const confirmed: Residence[] = [];
   for (const segment of segments) {
     const days = sliceDays(segment.area.days, segment);
     for (const period of splitPeriods(days, isAbsence)) {
@@ -122,10 +122,7 @@ function* confirmSegments<Area extends DaySet>(
   return confirmed.filter((period) => !isSecondaryTo(period, confirmed));
 }
 
-function isNomadic(
-  periods: readonly Residence<DaySet>[],
-  allDays: number[]
-): boolean {
+function isNomadic(periods: readonly Residence[], allDays: number[]): boolean {
   const settledDays = periods.flatMap((period) => sliceDays(allDays, period));
   const unexplainedDays = difference(
     allDays,
@@ -162,10 +159,10 @@ function getOpenRange(
  * Finds in which of `areas` the user lived, in time order. `allDays` are the days with a photo in
  * any area. The current home has an infinite `lastDay`.
  */
-export function* findResidences<Area extends DaySet>(
-  areas: readonly Area[],
+export function* findResidences(
+  areas: readonly Cluster[],
   allDays: number[]
-): SlicedTask<Residence<Area>[]> {
+): SlicedTask<Residence[]> {
   const segments = yield* segmentTimeline(
     areas.filter((area) => area.days.length >= MIN_WEEK_COUNT)
   );

@@ -1,3 +1,6 @@
+import union from 'lodash/union';
+import uniqWith from 'lodash/uniqWith';
+
 import {
   type Coordinates,
   getSeparationKm,
@@ -6,7 +9,7 @@ import {
 import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
 
 import { findAnchors } from './anchors';
-import { mergeNearbyGroups } from './clusters';
+import { mergeNearbyGroups, NEIGHBORHOOD_RADIUS_KM } from './clusters';
 import { sortDistinctDays } from './day-sets';
 import { measurePhotoHabits, type PhotoHabits } from './photo-habits';
 import {
@@ -15,8 +18,6 @@ import {
   MAX_RADIUS_KM,
 } from './routine-radius';
 import type { Anchor, Cluster, RoutinePlace, Visit } from './types';
-
-export const NEIGHBORHOOD_RADIUS_KM = 2;
 
 const MIN_NEIGHBORHOOD_WEEK_SHARE = 0.1;
 /** A routine without one frequent address is visible only at the scale of a district. */
@@ -83,7 +84,12 @@ function* fitPlaces(
   for (const [index, anchor] of anchors.entries()) {
     const excursions = excursionLists[index];
     if (excursions.length === 0) continue;
-    const radiusKm = yield* chooseRadiusKm(excursions, habits, maxErrandKm);
+    const radiusKm = yield* chooseRadiusKm(
+      excursions,
+      habits,
+      maxErrandKm,
+      getSeparationKm(anchors[0], anchor)
+    );
     yield;
     const dailyVisits = excursions.flatMap(
       ({ visits, farthestVisit, distanceKm }) =>
@@ -119,8 +125,13 @@ export function* findRoutinePlaces(
     habits
   );
   const workplaces = anchors.filter((anchor) => anchor.role === 'work');
+  // A distant anchor gets its own place, because a radius that reaches it would cover day trips.
+  const mainAnchors = uniqWith(
+    [homeAnchor, ...workplaces, ...anchors],
+    (left, right) => isWithinKm(left, right, MAX_ERRAND_KM)
+  );
   let places = yield* fitPlaces(
-    [homeAnchor, ...workplaces],
+    union([homeAnchor], workplaces, mainAnchors),
     neighborhoods,
     habits
   );

@@ -19,7 +19,7 @@ const DESTINATION_RADIUS_RATIO = 0.4;
 const LOW_VOLUME_DAY_SCORE = 1;
 const HIGH_VOLUME_DAY_SCORE = -1.5;
 const SCORE_PER_KM = -0.1;
-/** Beyond this distance, ordinary days must be denser than day trips usually are. */
+/** Beyond this distance from the home, ordinary days must be denser than day trips usually are. */
 const OUTING_DISTANCE_KM = 22;
 const OUTING_SCORE_PER_KM_YEAR = -0.3;
 const DAYS_PER_STEP = 200;
@@ -53,7 +53,8 @@ function countDestinationPhotos({
 export function* chooseRadiusKm(
   excursions: readonly Excursion[],
   { allDays, ordinaryPhotoCount }: PhotoHabits,
-  maxErrandKm: number
+  maxErrandKm: number,
+  homeDistanceKm: number
 ): SlicedTask<number> {
   const outer = excursions
     .filter(({ distanceKm }) => distanceKm > CORE_DISTANCE_KM)
@@ -79,6 +80,10 @@ export function* chooseRadiusKm(
   );
 
   const yearCount = countWeeks(allDays) / 52;
+  const outingRadiusKm = Math.max(
+    OUTING_DISTANCE_KM - homeDistanceKm,
+    addMargin(CORE_DISTANCE_KM)
+  );
   let previousKm = Math.max(
     ...excursions.map(({ distanceKm }) =>
       distanceKm > CORE_DISTANCE_KM ? 0 : distanceKm
@@ -93,7 +98,7 @@ export function* chooseRadiusKm(
     const score =
       cumulativeScores[sortedLastIndex(distancesKm, radiusKm)] +
       radiusKm * SCORE_PER_KM +
-      Math.max(radiusKm - OUTING_DISTANCE_KM, 0) *
+      Math.max(radiusKm - outingRadiusKm, 0) *
         yearCount *
         OUTING_SCORE_PER_KM_YEAR;
     if (score > best.score) best = { radiusKm, score };

@@ -1,16 +1,23 @@
 import maxBy from 'lodash/maxBy';
 
 import type { LocatedPhoto } from '@/entities/photo/index.domain';
+import type { RegionIndex } from '@/entities/region/index.domain';
 import { toEpochDay } from '@/shared/lib/date';
-import { runToCompletion } from '@/shared/lib/task';
+import type { SlicedTask } from '@/shared/lib/task';
 
+import { findNeighborhoods } from './clusters';
 import { countWeeks, sortDistinctDays } from './day-sets';
-import { findResidences } from './residences';
+import { findHomes } from './homes';
 import type { DaySet } from './types';
 
 const RECENT_DAY_COUNT = 730;
 /** Without a residence, a region is suggested only when it has this share of the recent weeks. */
 const MIN_REGION_WEEK_SHARE = 1 / 3;
+
+interface HomeSuggestion {
+  homeCountry: string;
+  homeRegion: string | null;
+}
 
 interface CodeDays extends DaySet {
   code: string;
@@ -42,20 +49,12 @@ function listRecentRegionDays(photos: readonly LocatedPhoto[]) {
   return entries;
 }
 
-/**
- * Suggests where the user lives now, from the days with photos rather than their number. Returns
- * null when no photo is on land. `photos` must be sorted by `comparePhotos`.
- */
-export function suggestHome(
+function findMostVisitedHome(
   photos: readonly LocatedPhoto[]
-): { homeCountry: string; homeRegion: string | null } | null {
+): HomeSuggestion | null {
   const entries = listRecentRegionDays(photos);
   const regions = groupDays(entries);
   const allDays = sortDistinctDays(entries.map((entry) => entry.day));
-  const homeRegion = runToCompletion(findResidences(regions, allDays)).at(-1)
-    ?.area.code;
-  if (homeRegion) return { homeCountry: homeRegion.slice(0, 2), homeRegion };
-
   const findMostVisited = (areas: CodeDays[]) =>
     maxBy(
       areas,
@@ -73,4 +72,22 @@ export function suggestHome(
     )
   );
   return { homeCountry: country.code, homeRegion: region?.code ?? null };
+}
+
+/**
+ * Suggests the region of the current home that `suggestSkipPlaces` finds, else the most visited one.
+ * Returns null when no photo is on land. `photos` must be sorted by `comparePhotos`.
+ */
+export function* suggestHome(
+  photos: readonly LocatedPhoto[],
+  regionIndex: RegionIndex
+): SlicedTask<HomeSuggestion | null> {
+  const home = (yield* findHomes(yield* findNeighborhoods(photos))).at(-1);
+  const location =
+    home?.lastDay === Infinity
+      ? regionIndex.locatePoint(home.lat, home.lon)
+      : null;
+  return location?.countryCode
+    ? { homeCountry: location.countryCode, homeRegion: location.regionCode }
+    : findMostVisitedHome(photos);
 }

@@ -7,10 +7,10 @@ import {
 import { fromEpochDay } from '@/shared/lib/date';
 import type { SlicedTask } from '@/shared/lib/task';
 
-import { collectCells, mergeNearbyGroups, sliceClusters } from './clusters';
+import { findNeighborhoods, sliceClusters } from './clusters';
 import { getDayRange, sortDistinctDays } from './day-sets';
 import { findHomes } from './homes';
-import { findRoutinePlaces, NEIGHBORHOOD_RADIUS_KM } from './routine-places';
+import { findRoutinePlaces } from './routine-places';
 import type { DayRange, RoutinePlace, SkipPlaceSuggestion } from './types';
 
 const KEY_STEPS_PER_DEGREE = 100;
@@ -42,10 +42,7 @@ function getPositionKey({ lat, lon }: RoutinePlace): string {
 function* findDatedPlaces(
   photos: readonly LocatedPhoto[]
 ): SlicedTask<Map<string, DatedPlace>> {
-  const neighborhoods = yield* mergeNearbyGroups(
-    yield* collectCells(photos),
-    NEIGHBORHOOD_RADIUS_KM
-  );
+  const neighborhoods = yield* findNeighborhoods(photos);
   const placesByKey = new Map<string, DatedPlace>();
   let previousKeys: string[] = [];
   for (const home of yield* findHomes(neighborhoods)) {

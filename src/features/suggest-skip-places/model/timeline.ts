@@ -1,28 +1,32 @@
 import { isWeekend } from '@/shared/lib/date';
 import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
 
+import { getEveningDays } from './clusters';
 import { sortDistinctDays } from './day-sets';
-import type { DayRange, DaySet, Residence } from './types';
+import type { Cluster, DayRange, Residence } from './types';
 
 /** A photo day is evidence for the days since the previous one, up to a week. */
 const MAX_EVIDENCE_DAYS = 7;
-/** Weekends distinguish a home from a workplace. */
+/** Weekends and evenings distinguish a home from a workplace. */
 const WEEKEND_WEIGHT = 2;
-/** The evidence of three full weeks. */
+const EVENING_WEIGHT = 1;
+/** The evidence of three full weeks of daytime photos. */
 const MOVE_PENALTY = 3 * MAX_EVIDENCE_DAYS * (1 + WEEKEND_WEIGHT);
 
-interface Path<Area> extends Residence<Area> {
+interface Path extends Residence {
   score: number;
-  previous: Path<Area> | null;
+  previous: Path | null;
 }
 
-function* weighDays<Area extends DaySet>(
-  areas: readonly Area[]
-): SlicedTask<Map<number, { area: Area; weight: number }[]>> {
-  const evidenceByDay = new Map<number, { area: Area; weight: number }[]>();
+function* weighDays(
+  areas: readonly Cluster[]
+): SlicedTask<Map<number, { area: Cluster; weight: number }[]>> {
+  const evidenceByDay = new Map<number, { area: Cluster; weight: number }[]>();
   for (const area of areas) {
     let previousDay = -Infinity;
     let previousWeekendDay = -Infinity;
+    let previousEveningDay = -Infinity;
+    const eveningDays = getEveningDays(area);
     for (const day of area.days) {
       let weight = Math.min(day - previousDay, MAX_EVIDENCE_DAYS);
       previousDay = day;
@@ -31,6 +35,12 @@ function* weighDays<Area extends DaySet>(
           WEEKEND_WEIGHT *
           Math.min(day - previousWeekendDay, MAX_EVIDENCE_DAYS);
         previousWeekendDay = day;
+      }
+      if (eveningDays.has(day)) {
+        weight +=
+          EVENING_WEIGHT *
+          Math.min(day - previousEveningDay, MAX_EVIDENCE_DAYS);
+        previousEveningDay = day;
       }
       const evidence = evidenceByDay.get(day) ?? [];
       evidence.push({ area, weight });
@@ -42,15 +52,15 @@ function* weighDays<Area extends DaySet>(
 }
 
 /** Finds the sequence of areas that explains the most time with the fewest moves (Viterbi). */
-export function* segmentTimeline<Area extends DaySet>(
-  areas: readonly Area[]
-): SlicedTask<Residence<Area>[]> {
+export function* segmentTimeline(
+  areas: readonly Cluster[]
+): SlicedTask<Residence[]> {
   const evidenceByDay = yield* weighDays(areas);
   const days = sortDistinctDays([...evidenceByDay.keys()]);
-  const pathsByArea = new Map<Area, Path<Area>>();
-  let bestPath = null as Path<Area> | null;
+  const pathsByArea = new Map<Cluster, Path>();
+  let bestPath = null as Path | null;
 
-  function extendPath(area: Area, day: number, weight: number): Path<Area> {
+  function extendPath(area: Cluster, day: number, weight: number): Path {
     const stay = pathsByArea.get(area);
     const moveScore = Math.max((bestPath?.score ?? 0) - MOVE_PENALTY, 0);
     if (stay && stay.score >= moveScore)
@@ -75,17 +85,17 @@ export function* segmentTimeline<Area extends DaySet>(
     }
   });
 
-  const segments: Residence<Area>[] = [];
+  const segments: Residence[] = [];
   for (let path = bestPath; path; path = path.previous) segments.unshift(path);
   return segments;
 }
 
 /** Joins consecutive segments of one area, and extends each to its neighbors or to `range`. */
-export function fillTimeline<Area>(
-  segments: readonly Residence<Area>[],
+export function fillTimeline(
+  segments: readonly Residence[],
   range: DayRange
-): Residence<Area>[] {
-  const joined: Residence<Area>[] = [];
+): Residence[] {
+  const joined: Residence[] = [];
   for (const { area, firstDay, lastDay } of segments) {
     const previous = joined.at(-1);
     if (previous?.area === area) previous.lastDay = lastDay;

@@ -22,6 +22,7 @@ export interface SkipPlaceSuggestion {
 export interface Visit extends Coordinates {
   day: number;
   photoCount: number;
+  hasEveningPhoto: boolean;
 }
 
 export interface DaySet {
@@ -40,8 +41,8 @@ export interface DayRange {
 }
 
 /** The range in which the user lived in `area`. */
-export interface Residence<Area> extends DayRange {
-  area: Area;
+export interface Residence extends DayRange {
+  area: Cluster;
 }
 
 /** The center of a place that belongs to the routine. */

@@ -8,6 +8,7 @@ import { useIsScanPending } from '@/features/scan-library';
 import { HomePicker } from '@/features/select-home-region';
 import { suggestHome } from '@/features/suggest-skip-places';
 import { useLocale } from '@/shared/i18n';
+import { runInSlices } from '@/shared/lib/task';
 import { Button, ScreenFooter, useSaveErrorHandler } from '@/shared/ui';
 
 import { StepTitle } from './step-title';
@@ -17,13 +18,15 @@ function usePreselectedHome(): { home: Home; isPending: boolean } {
   const { homeCountry, homeRegion } = usePreferenceStore(
     (state) => state.preferences
   );
-  const localeCountry = useRegionIndex().getCountry(
-    useLocale().countryCode ?? ''
-  );
+  const regionIndex = useRegionIndex();
+  const localeCountry = regionIndex.getCountry(useLocale().countryCode ?? '');
   const isScanPending = useIsScanPending();
   const { data: photoHome, isFetching } = usePhotoQuery(
     ['suggestedHome'],
-    async (repository) => suggestHome(await repository.listLocatedPhotos())
+    async (repository) =>
+      runInSlices(
+        suggestHome(await repository.listLocatedPhotos(), regionIndex)
+      )
   );
 
   if (homeCountry !== null)
