@@ -41,8 +41,9 @@ export function TripBand({ segment, laneCount }: TripBandProps) {
   const frame = getBandFrame(segment, metrics);
   const isOneDay = segment.columnCount === 1;
   const padding = isOneDay ? ONE_DAY_PADDING : MULTI_DAY_PADDING;
-  const startRadius = hasStart ? frame.height / 2 : CONTINUATION_RADIUS;
-  const endRadius = hasEnd ? frame.height / 2 : CONTINUATION_RADIUS;
+  const capRadius = frame.height / (isFlownOver ? 3 : 2);
+  const startRadius = hasStart ? capRadius : CONTINUATION_RADIUS;
+  const endRadius = hasEnd ? capRadius : CONTINUATION_RADIUS;
   const Label = isFlownOver ? FlownOverLabel : GroundLabel;
 
   return (
