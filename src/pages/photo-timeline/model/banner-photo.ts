@@ -1,8 +1,8 @@
 import type { PhotoRef } from '@/entities/photo/index.domain';
 
 /**
- * Prefers a landscape photo, then a favorite, then one taken on the ground. Among equals it takes
- * the middle one, which is seldom in the grid row next to the banner. `photos` must not be empty.
+ * Prefers a landscape photo, then a favorite, then one taken on the ground, then the earliest.
+ * `photos` must not be empty.
  */
 export function selectBannerPhoto<
   Photo extends Pick<
@@ -19,5 +19,5 @@ export function selectBannerPhoto<
     if (candidates.some(isPreferred))
       candidates = candidates.filter(isPreferred);
   }
-  return candidates[Math.floor(candidates.length / 2)];
+  return candidates[0];
 }

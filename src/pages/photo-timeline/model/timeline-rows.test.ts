@@ -28,6 +28,8 @@ test('selects a landscape favorite for the banner, and a portrait only when ther
   const favorite = { ...landscape, isFavorite: true };
   const portrait = { ...favorite, width: 2 };
   expect(selectBannerPhoto([favorite, portrait, landscape])).toBe(favorite);
-  expect(selectBannerPhoto([landscape, portrait, portrait])).toBe(landscape);
+  expect(selectBannerPhoto([portrait, landscape, { ...landscape }])).toBe(
+    landscape
+  );
   expect(selectBannerPhoto([portrait])).toBe(portrait);
 });
