@@ -39,7 +39,7 @@ export const TILE_ROWS: Tile[][] = range(-90, 90).map((south) =>
   range(-180, 180).map((west) => ({ west, south }))
 );
 
-export function getTileRect({ west, south }: Tile): Rect64 {
+function getTileRect({ west, south }: Tile): Rect64 {
   return {
     left: west * UNITS_PER_DEGREE - TILE_MARGIN,
     top: south * UNITS_PER_DEGREE - TILE_MARGIN,
