@@ -1,8 +1,7 @@
 import times from 'lodash/times';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-// The package root also bundles the agenda, the timeline and their list library.
-import Calendar from 'react-native-calendars/src/calendar';
+import { Calendar } from 'react-native-calendars';
 
 import type { DayPreview } from '@/entities/photo';
 import type { Trip } from '@/entities/trip';
