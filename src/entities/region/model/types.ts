@@ -55,7 +55,7 @@ export interface Polygon {
   rings: readonly Ring[];
 }
 
-/** Simplification tolerance of an outline: about 15 km, 3 km and 300 m. */
+/** Simplification tolerance of an outline: about 15 km, 3 km and 500 m; finer in Japan. */
 export type OutlineDetail = 'low' | 'medium' | 'high';
 
 /** Synchronous queries over the bundled map data, which is decoded on demand. */
