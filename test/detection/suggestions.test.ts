@@ -158,9 +158,10 @@ describe('suggestSkipPlaces', () => {
 
   test('a routine place 20 km from home does not widen the home', () => {
     const secondPoint = moveNorth(TOKYO, 20);
-    const photos = createDailyPhotos(300, (day) =>
-      day % 3 === 0 ? secondPoint : TOKYO
-    );
+    const photos = createDailyPhotos(300, (day) => {
+      if (day % 50 === 1) return Array(10).fill(KYOTO);
+      return day % 3 === 0 ? secondPoint : TOKYO;
+    });
     expect(findSuggestions(photos)).toMatchObject([
       { role: 'home', place: { ...TOKYO, radiusM: 500 } },
       { role: 'other', place: { ...secondPoint, radiusM: 500 } },
@@ -247,6 +248,16 @@ describe('suggestSkipPlaces', () => {
   ])('%s is not suggested', (_, getPoint) => {
     expect(findSuggestions(createDailyPhotos(3000, getPoint))).toMatchObject([
       { place: { ...NAGANO, radiusM: 500 } },
+    ]);
+  });
+
+  test('repeated vacations are not a home when the home has two photo days a month', () => {
+    const photos = createDailyPhotos(1000, (day) => {
+      if (day >= 840 && day % 60 < 21) return PARIS;
+      return day % 15 === 0 ? NAGANO : [];
+    });
+    expect(findSuggestions(photos)).toMatchObject([
+      { place: { ...NAGANO, validTo: null } },
     ]);
   });
 

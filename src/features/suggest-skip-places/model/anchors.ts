@@ -6,6 +6,7 @@ import { getSeparationKm } from '@/shared/lib/geo';
 import type { SlicedTask } from '@/shared/lib/task';
 
 import {
+  countStays,
   countWeeks,
   getSpanDays,
   getWeekShare,
@@ -52,11 +53,6 @@ function getVolumeScore(
   );
   if (highVolumeShare < 1 / 3) return LOW_VOLUME_SCORE;
   return highVolumeShare > 2 / 3 ? HIGH_VOLUME_SCORE : 0;
-}
-
-/** Counts stays, which end on a day without a photo there. */
-function countStays(days: number[]): number {
-  return splitPeriods(days, (gap) => gap.lastDay >= gap.firstDay).length;
 }
 
 /** Frequent, nearby, weekday-only and low-volume visits distinguish routine from a favorite day trip. */

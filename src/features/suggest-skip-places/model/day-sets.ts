@@ -53,3 +53,8 @@ export function splitPeriods(
   });
   return periods;
 }
+
+/** Counts stays, which end on a day without a photo there. */
+export function countStays(days: readonly number[]): number {
+  return splitPeriods(days, (gap) => gap.lastDay >= gap.firstDay).length;
+}

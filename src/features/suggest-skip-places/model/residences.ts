@@ -4,6 +4,7 @@ import sumBy from 'lodash/sumBy';
 import type { SlicedTask } from '@/shared/lib/task';
 
 import {
+  countStays,
   countWeeks,
   getDayRange,
   getSpanDays,
@@ -48,7 +49,21 @@ function countWeeksIn(allDays: number[], firstDay: number, lastDay: number) {
   return countWeeks(sliceDays(allDays, { firstDay, lastDay }));
 }
 
+function getMaxAwayShare(returnCount: number): number {
+  return Math.min(
+    BASE_AWAY_SHARE + returnCount * AWAY_SHARE_PER_RETURN,
+    MAX_AWAY_SHARE
+  );
+}
+
 function isMostlyPresent(period: number[], allDays: number[]): boolean {
+  // Few stays mean a photo on every day there, so the days without a photo are days away.
+  const stayCount = countStays(period);
+  if (
+    stayCount < MIN_WEEK_COUNT &&
+    1 - period.length / getSpanDays(period) > getMaxAwayShare(stayCount)
+  )
+    return false;
   const awayDays = difference(sliceDays(allDays, getDayRange(period)), period);
   const absences = splitPeriods(
     awayDays,
@@ -61,10 +76,7 @@ function isMostlyPresent(period: number[], allDays: number[]): boolean {
   );
   return (
     sumBy(longAbsences, getSpanDays) / getSpanDays(period) <=
-    Math.min(
-      BASE_AWAY_SHARE + absences.length * AWAY_SHARE_PER_RETURN,
-      MAX_AWAY_SHARE
-    )
+    getMaxAwayShare(absences.length)
   );
 }
 
