@@ -26,6 +26,7 @@ export default {
       `${size}px`,
       `${lineHeight}px`,
     ]),
-    fontFamily: { sans: [FONT_FAMILY] },
+    // Outside `extend`, the preset's system font would override it on a phone.
+    extend: { fontFamily: { sans: [FONT_FAMILY] } },
   },
 } satisfies Config;
