@@ -1,5 +1,6 @@
 export { Button } from './button';
 export { ChoiceChip } from './choice-chip';
+export { DoubleTapGuard } from './double-tap-guard';
 export { Icon } from './icon';
 export { IconButton } from './icon-button';
 export { InlineAlert } from './inline-alert';
@@ -19,9 +20,10 @@ export {
   useTabBarBottom,
   useTabBarInset,
 } from './tab-bar-layout';
-export { Text } from './text';
+export { Text, useFontScale } from './text';
 export { TextInput } from './text-input';
 export { showToast, ToastHost } from './toast';
 export { Touchable } from './touchable';
+export { useHardwareBackHandler } from './use-hardware-back-handler';
 export { useIsAnimationEnabled } from './use-is-animation-enabled';
 export { useSaveErrorHandler } from './use-save-error-handler';

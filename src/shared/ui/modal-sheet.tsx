@@ -7,10 +7,11 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from './text';
+import { useHardwareBackHandler } from './use-hardware-back-handler';
 
 interface ModalSheetProps {
   isOpen: boolean;
@@ -20,6 +21,19 @@ interface ModalSheetProps {
   subtitle?: string;
   /** Rendered in a portal outside the screen, so `useRoute` and screen-level contexts are unavailable. */
   children: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+});
+
+/** Hides its sibling, the navigator, from VoiceOver. A native View ignores `aria-modal`. */
+function Container({ children }: { children?: ReactNode }) {
+  return (
+    <View accessibilityViewIsModal style={styles.container}>
+      {children}
+    </View>
+  );
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {
@@ -59,20 +73,13 @@ export function ModalSheet({
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
 
+  useHardwareBackHandler(isOpen, () => sheetRef.current?.dismiss());
   useEffect(() => {
     if (!isOpen) return;
     const sheet = sheetRef.current;
     isPresentedRef.current = true;
     sheet?.present();
-    const backSubscription =
-      Platform.OS === 'android'
-        ? BackHandler.addEventListener('hardwareBackPress', () => {
-            sheet?.dismiss();
-            return true;
-          })
-        : null;
     return () => {
-      backSubscription?.remove();
       // Dismissing a sheet that the user has closed would block its next `present`.
       if (isPresentedRef.current) sheet?.dismiss();
     };
@@ -86,6 +93,7 @@ export function ModalSheet({
         onClose();
       }}
       topInset={insets.top + 24}
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -99,7 +107,8 @@ export function ModalSheet({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
-          className="gap-4 px-5"
+          // A closing sheet moves another control under the finger.
+          className={`gap-4 px-5 ${isOpen ? '' : 'pointer-events-none'}`}
           style={{ paddingBottom: insets.bottom + 24 }}
         >
           <View className="gap-1">

@@ -6,6 +6,9 @@ import { View } from 'react-native';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 
+/** The header does not scroll, so larger text would leave no room for the content. */
+const MAX_HEADER_FONT_SCALE = 1.4;
+
 interface ScreenHeaderProps {
   title: string;
   subtitle?: string;
@@ -40,11 +43,16 @@ export function ScreenHeader({
           size={onBack ? 'title-small' : 'title'}
           weight="bold"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text size="footnote" color="foreground-tertiary">
+          <Text
+            size="footnote"
+            color="foreground-tertiary"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

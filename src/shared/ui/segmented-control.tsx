@@ -1,8 +1,11 @@
 import { View } from 'react-native';
 
 import { SHADOWS } from '../config';
-import { Text } from './text';
+import { Text, useFontScale } from './text';
 import { Touchable } from './touchable';
+
+/** At font scale 1. Segments that do not fit wrap to another row. */
+const MIN_SEGMENT_WIDTH = 70;
 
 interface SegmentedControlProps<Value extends string> {
   accessibilityLabel: string;
@@ -17,11 +20,12 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const flexBasis = MIN_SEGMENT_WIDTH * useFontScale();
   return (
     <View
       role="radiogroup"
       aria-label={accessibilityLabel}
-      className="flex-row rounded-control bg-separator px-1"
+      className="flex-row flex-wrap rounded-control bg-separator px-1"
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -31,7 +35,8 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="flex-1 py-1"
+            className="grow py-1"
+            style={{ flexBasis }}
           >
             <View
               className={`min-h-9 grow items-center justify-center rounded-[9px] px-1 ${isSelected ? 'bg-surface' : ''}`}

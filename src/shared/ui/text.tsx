@@ -2,6 +2,7 @@ import mapValues from 'lodash/mapValues';
 import {
   Text as NativeText,
   StyleSheet,
+  useWindowDimensions,
   type TextProps as NativeTextProps,
 } from 'react-native';
 
@@ -26,6 +27,11 @@ const WEIGHT_STYLES = StyleSheet.create({
 
 /** WCAG asks for text that scales to 200%. */
 export const MAX_FONT_SCALE = 2;
+
+/** The factor by which the phone's text size setting enlarges `Text`. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
 
 interface TextProps extends NativeTextProps {
   size?: keyof typeof SIZE_STYLES;

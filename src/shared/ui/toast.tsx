@@ -6,10 +6,12 @@ import {
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOWS } from '../config';
 import type { Action } from './button';
 import { Icon } from './icon';
+import { useTabBarInset } from './tab-bar-layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -20,19 +22,28 @@ interface ToastOptions {
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
-/** Lifts the library's bottom position above the tab bar. */
-const EXTRA_INSETS = { bottom: 40 };
+/** What the library adds to the distance between a toast and the bottom of the window. */
+const LIBRARY_BOTTOM_MARGIN = 36;
 
 export function showToast(
   message: string,
   { isError = false, action }: ToastOptions = {}
 ): void {
+  function runAction() {
+    toast.dismiss(toastId);
+    action?.onPress();
+  }
+
   AccessibilityInfo.announceForAccessibility(message);
-  toast(message, {
+  const toastId = toast(message, {
     duration: isError || action ? LONG_DURATION_MS : SHORT_DURATION_MS,
     position: ToastPosition.BOTTOM,
     disableShadow: true,
-    customToast: ({ id, width }) => (
+    // The library makes the whole toast one accessible element, which hides the button from VoiceOver.
+    onPress: async () => {
+      if (await AccessibilityInfo.isScreenReaderEnabled()) runAction();
+    },
+    customToast: ({ width }) => (
       <View
         role="status"
         className="min-h-[52px] flex-row items-center gap-2.5 rounded-control border border-separator bg-surface px-4"
@@ -49,10 +60,7 @@ export function showToast(
         {action && (
           <Touchable
             className="min-h-11 min-w-11 items-center justify-center"
-            onPress={() => {
-              toast.dismiss(id);
-              action.onPress();
-            }}
+            onPress={runAction}
           >
             <Text size="subheading" weight="bold" color="accent-strong">
               {action.label}
@@ -65,9 +73,13 @@ export function showToast(
 }
 
 export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  // The library raises a toast by twice the bottom inset and lowers it by the top inset.
+  const bottom =
+    useTabBarInset() + insets.top - 2 * insets.bottom - LIBRARY_BOTTOM_MARGIN;
   return (
     <Toasts
-      extraInsets={EXTRA_INSETS}
+      extraInsets={{ bottom }}
       globalLimit={2}
       preventScreenReaderFromHiding
     />
