@@ -90,3 +90,15 @@ for (const answer of ['Skip These Places', 'No Thanks']) {
     await expect(page.getByRole('button', { name: answer })).toHaveCount(0);
   });
 }
+
+test('the home list stays usable in a short window', async ({
+  page,
+  openApp,
+}) => {
+  await page.setViewportSize({ width: 320, height: 400 });
+  await openApp({ onboarding: 'show', library: 'empty', access: 'denied' });
+  await clickButton(page, 'Continue Without Photos');
+  await expect(page.getByRole('radio', { name: 'Alabama' })).toBeInViewport({
+    ratio: 1,
+  });
+});

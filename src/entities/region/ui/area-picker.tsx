@@ -15,6 +15,8 @@ import { usePlaceLabels } from './use-place-labels';
 interface AreaPickerProps {
   /** A country code or a region code. */
   selectedCode: string | null;
+  /** The area whose country is listed first, with its regions. Defaults to `selectedCode`. */
+  expandedCode?: string | null;
   /** Shows a country with regions as a step toward them, not as a choice. */
   requiresRegion?: boolean;
   onSelect(code: string): void;
@@ -24,9 +26,10 @@ function Divider() {
   return <View className="ml-4 h-px bg-separator" />;
 }
 
-/** A searchable list of all countries, with the selected country and its regions first. Fills its parent. */
+/** A searchable list of all countries, with the selected country and its regions first. Fills its parent, which must avoid the keyboard. */
 export function AreaPicker({
   selectedCode,
+  expandedCode = selectedCode,
   requiresRegion = false,
   onSelect,
 }: AreaPickerProps) {
@@ -36,7 +39,7 @@ export function AreaPicker({
   const regionIndex = useRegionIndex();
   const [query, setQuery] = useState('');
   const queryKey = toSearchKey(useDeferredValue(query));
-  const countryCode = selectedCode?.slice(0, 2) ?? '';
+  const countryCode = expandedCode?.slice(0, 2) ?? '';
   const { listOptions, searchOptions } = useMemo(
     () => createAreaOptions(regionIndex, language),
     [regionIndex, language]
@@ -71,7 +74,6 @@ export function AreaPicker({
           extraData={selectedCode}
           keyExtractor={(area) => area.code}
           keyboardShouldPersistTaps="handled"
-          automaticallyAdjustKeyboardInsets
           windowSize={5}
           ItemSeparatorComponent={Divider}
           ListEmptyComponent={

@@ -51,8 +51,9 @@ export function HomeStep({ onComplete }: { onComplete(): void }) {
 
   return (
     <>
-      <StepTitle title={t('home.title')} hint={t('places:homeHint')} />
-      <HomePicker home={home} onChange={setChosenHome} />
+      <HomePicker home={home} onChange={setChosenHome}>
+        <StepTitle title={t('home.title')} hint={t('places:homeHint')} />
+      </HomePicker>
       <ScreenFooter>
         <Button
           label={t('continue')}

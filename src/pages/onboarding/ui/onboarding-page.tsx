@@ -1,7 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useDeviceStateStore } from '@/entities/device-state';
-import { Screen, useSaveErrorHandler } from '@/shared/ui';
+import {
+  DoubleTapGuard,
+  Screen,
+  useHardwareBackHandler,
+  useSaveErrorHandler,
+} from '@/shared/ui';
 
 import { AccessStep } from './access-step';
 import { HomeStep } from './home-step';
@@ -20,13 +26,15 @@ export function OnboardingPage() {
   const isLastStep = stepIndex === STEPS.length - 1;
   const completeOnboarding = () =>
     updateDeviceState({ isOnboardingComplete: true }).catch(handleSaveError);
+  const showPreviousStep = () => setStepIndex(stepIndex - 1);
+  useHardwareBackHandler(useIsFocused() && stepIndex > 0, showPreviousStep);
 
   return (
     <Screen>
       <StepHeader
         stepIndex={stepIndex}
         stepCount={STEPS.length}
-        onBack={() => setStepIndex(stepIndex - 1)}
+        onBack={showPreviousStep}
         onSkip={isLastStep ? completeOnboarding : undefined}
       />
       <Step
@@ -34,6 +42,7 @@ export function OnboardingPage() {
           isLastStep ? completeOnboarding : () => setStepIndex(stepIndex + 1)
         }
       />
+      <DoubleTapGuard layoutKey={stepIndex} />
     </Screen>
   );
 }

@@ -21,6 +21,7 @@ import { useSuggestions } from '@/features/suggest-skip-places';
 import { useLocale } from '@/shared/i18n';
 import {
   Button,
+  DoubleTapGuard,
   ListRow,
   ListSection,
   LoadingPlaceholder,
@@ -107,6 +108,7 @@ export function SkipPlacesStep({ onComplete }: { onComplete(): void }) {
           onPress={() => saveCheckedPlaces().then(onComplete, handleSaveError)}
         />
       </ScreenFooter>
+      <DoubleTapGuard layoutKey={skipPlaces.length} />
     </>
   );
 }

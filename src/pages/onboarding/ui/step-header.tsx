@@ -4,6 +4,9 @@ import { View } from 'react-native';
 
 import { IconButton, Text, Touchable } from '@/shared/ui';
 
+/** Keeps the header on one line. */
+const MAX_FONT_SCALE = 1.3;
+
 interface StepHeaderProps {
   stepIndex: number;
   stepCount: number;
@@ -39,6 +42,7 @@ export function StepHeader({
       <Text
         size="footnote"
         color="foreground-tertiary"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="flex-1 pl-1.5"
       >
         {t('stepCount', { stepNumber: stepIndex + 1, stepCount })}
@@ -48,7 +52,11 @@ export function StepHeader({
           onPress={() => onSkip()}
           className="min-h-11 min-w-11 items-end justify-center"
         >
-          <Text color="foreground-secondary" className="underline">
+          <Text
+            color="foreground-secondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className="underline"
+          >
             {t('skip')}
           </Text>
         </Touchable>
