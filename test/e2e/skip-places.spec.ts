@@ -109,3 +109,74 @@ test('an invalid radius and date range get messages, and the rest of the form is
   await page.getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByText('No places yet')).toBeVisible();
 });
+
+test('a double tap deletes one place', async ({ page, openApp }) => {
+  await openApp({ assets: LIBRARY.assets });
+  await openSkipPlaces(page);
+  const button = page.getByRole('button', { name: 'Delete Home' });
+  const { x, y } = (await button.boundingBox())!;
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await button.click();
+  await expect(button).toHaveCount(0);
+  await page.mouse.click(x + 20, y + 20);
+  await page.clock.resume();
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(
+    page.getByRole('button', { name: 'Places to Skip 1' })
+  ).toBeVisible();
+});
+
+test('saving an unchanged form keeps an edit from another phone, and restores a place deleted there', async ({
+  page,
+  context,
+  openApp,
+}) => {
+  const otherPage = await context.newPage();
+  const clickButton = (target, name) =>
+    target.getByRole('button', { name }).click();
+  const controls = await openApp({ assets: LIBRARY.assets });
+  const readStorage = async () => String(await controls.listStorageEntries(''));
+  await openApp({ ...LIBRARY, page: otherPage, device: 'b' });
+  for (const target of [page, otherPage]) {
+    await openSkipPlaces(target);
+    await clickButton(target, /^Work/);
+  }
+  await otherPage.getByRole('textbox', { name: 'Name' }).fill('Office');
+  await clickButton(otherPage, 'Save');
+  await expect.poll(readStorage).toContain('Office');
+  await clickButton(page, 'Save');
+
+  await clickButton(page, /^Office/);
+  await clickButton(otherPage, 'Delete Office');
+  await expect.poll(readStorage).toContain('"fields":null');
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('button', { name: /^Office/ })).toBeVisible();
+});
+
+test('the focused field stays visible when the window shrinks as for a keyboard', async ({
+  page,
+  openApp,
+}) => {
+  await openApp(LIBRARY);
+  await openEditor(page, /^Point/);
+  const field = page.getByRole('textbox', { name: 'Until' });
+  await field.click();
+  await page.setViewportSize({ width: 390, height: 420 });
+  await expect(field).toBeInViewport({ ratio: 1 });
+});
+
+test('a new point starts in the largest city when the home has no region', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    ...LIBRARY,
+    preferences: { homeCountry: 'US', homeRegion: null },
+  });
+  await openEditor(page, /^Point/);
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue(
+    /^New York/
+  );
+});

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { usePreferenceStore } from '@/entities/preference';
-import { useRegionIndex } from '@/entities/region';
+import { usePreferenceStore, type Home } from '@/entities/preference';
+import { useRegionIndex, type RegionIndex } from '@/entities/region';
 import type { SkipPlaceFields } from '@/entities/skip-place';
 import { useSkipPlaceText } from '@/features/edit-skip-places';
 import { useLocale } from '@/shared/i18n';
@@ -14,22 +15,36 @@ import {
 } from './place-form';
 
 const GREENWICH = { lat: 51.4779, lon: 0 };
+/** A country's bounds also contain cities of its neighbors. */
+const CITY_CANDIDATE_COUNT = 100;
 
-/** A new place starts at the center of the home region, with a radius of one kilometer or mile. */
+/** The center of `homeRegion`; without one, the most populous city of `homeCountry`. */
+function findHomeCenter(
+  regionIndex: RegionIndex,
+  { homeCountry, homeRegion }: Home
+) {
+  const region = regionIndex.getRegion(homeRegion ?? '');
+  if (region) return region.center;
+  const mainland = regionIndex.getOutline(homeCountry ?? '', 'low').at(0);
+  const city =
+    mainland &&
+    regionIndex
+      .findCitiesInBounds(mainland.bounds, CITY_CANDIDATE_COUNT)
+      .find(({ countryCode }) => countryCode === homeCountry);
+  return city
+    ? { lat: city.lat, lon: city.lon }
+    : (regionIndex.listRegions(homeCountry ?? '').at(0)?.center ?? GREENWICH);
+}
+
+/** A new place starts near home, with a radius of one kilometer or mile. */
 export function usePlaceForm(
   place: SkipPlaceFields | Pick<SkipPlaceFields, 'type'>
 ) {
   const { distanceUnit } = useLocale();
   const { getPointName } = useSkipPlaceText();
   const regionIndex = useRegionIndex();
-  const { homeCountry, homeRegion } = usePreferenceStore(
-    (state) => state.preferences
-  );
-  const center =
-    (
-      regionIndex.getRegion(homeRegion ?? '') ??
-      regionIndex.listRegions(homeCountry ?? '').at(0)
-    )?.center ?? GREENWICH;
+  const home = usePreferenceStore((state) => state.preferences);
+  const [center] = useState(() => findHomeCenter(regionIndex, home));
   const fields = {
     ...center,
     label: place.type === 'point' ? getPointName(center) : '',

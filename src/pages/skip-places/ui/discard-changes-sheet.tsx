@@ -22,6 +22,12 @@ export function DiscardChangesSheet({
   );
   const closeSheet = () => setBlockedAction(null);
 
+  function discardChanges() {
+    // The closing sheet outlives the screen, and a second press would also leave the previous one.
+    if (blockedAction && navigation.isFocused())
+      navigation.dispatch(blockedAction);
+  }
+
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);
@@ -37,7 +43,7 @@ export function DiscardChangesSheet({
         <Button
           label={t('discard.confirm')}
           variant="destructive"
-          onPress={() => blockedAction && navigation.dispatch(blockedAction)}
+          onPress={discardChanges}
         />
         <Button label={t('discard.cancel')} onPress={closeSheet} />
       </View>

@@ -2,7 +2,6 @@ import clamp from 'lodash/clamp';
 import { useRef, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { MAX_RADIUS_M, MIN_RADIUS_M } from '@/entities/skip-place';
 import { useAdapters } from '@/shared/dependencies';
@@ -13,7 +12,7 @@ import type { MapHandle } from '@/shared/ports';
 import { parseRadiusM, type PlaceFormValues } from '../model/place-form';
 import { useLocationSetter } from '../model/use-location-setter';
 import { CitySearch } from './city-search';
-import { FormSheet, SHEET_OVERLAP } from './form-sheet';
+import { MapForm, SHEET_OVERLAP } from './map-form';
 import { RadiusField } from './radius-field';
 
 const MAP_INSETS = { top: 60, bottom: SHEET_OVERLAP };
@@ -47,8 +46,8 @@ export function PointEditor({ onSubmit }: { onSubmit(): void }) {
   const [initialBounds] = useState(getViewBounds);
 
   return (
-    <View className="flex-1">
-      <View className="min-h-24 flex-1">
+    <MapForm
+      map={
         <InteractiveMap
           ref={mapRef}
           accessibilityLabel={t('map')}
@@ -62,16 +61,18 @@ export function PointEditor({ onSubmit }: { onSubmit(): void }) {
             onMove: setPoint,
           }}
         />
-      </View>
-      <FormSheet onSubmit={onSubmit}>
-        <RadiusField onEditEnd={fitCircle} />
-      </FormSheet>
-      <CitySearch
-        onSelect={(city) => {
-          setPoint(city);
-          fitCircle();
-        }}
-      />
-    </View>
+      }
+      overlay={
+        <CitySearch
+          onSelect={(city) => {
+            setPoint(city);
+            fitCircle();
+          }}
+        />
+      }
+      onSubmit={onSubmit}
+    >
+      <RadiusField onEditEnd={fitCircle} />
+    </MapForm>
   );
 }

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { MAX_RADIUS_M } from '@/entities/skip-place';
 import { COLORS } from '@/shared/config';
 import { useLocale } from '@/shared/i18n';
-import { Text } from '@/shared/ui';
+import { Text, useFontScale } from '@/shared/ui';
 
 import { parseRadiusM, type PlaceFormValues } from '../model/place-form';
 import { FieldError } from './field-error';
@@ -18,6 +18,10 @@ const SLIDER_STEPS = [
   0.1, 0.15, 0.2, 0.3, 0.4, 0.5, 0.6, 0.8, 1, 1.2, 1.5, 2, 2.5, 3, 4, 5, 6, 8,
   10, 12, 15, 20, 25, 30, 40, 50, 60, 80, 100,
 ];
+
+const INPUT_PADDING = 28;
+/** Six characters at font scale 1. */
+const INPUT_TEXT_WIDTH = 60;
 
 export function RadiusField({ onEditEnd }: { onEditEnd(): void }) {
   const { t } = useTranslation('places');
@@ -33,6 +37,8 @@ export function RadiusField({ onEditEnd }: { onEditEnd(): void }) {
     sortedIndex(stepsM, parseRadiusM(value, distanceUnit.meters) || 0),
     maxStepIndex
   );
+  const valueText = `${value} ${distanceUnit.symbol}`;
+  const inputWidth = INPUT_PADDING + INPUT_TEXT_WIDTH * useFontScale();
 
   return (
     <View className="gap-1.5">
@@ -41,9 +47,11 @@ export function RadiusField({ onEditEnd }: { onEditEnd(): void }) {
       </Text>
       <View className="flex-row items-center gap-2">
         <Slider
-          aria-label={t('radius')}
+          // The native slider ignores `aria-*` props, and the browser's ignores `accessibilityValue`.
+          accessibilityLabel={t('radius')}
+          accessibilityValue={{ text: valueText }}
           aria-valuenow={stepIndex}
-          aria-valuetext={`${value} ${distanceUnit.symbol}`}
+          aria-valuetext={valueText}
           value={stepIndex}
           maximumValue={maxStepIndex}
           step={1}
@@ -62,7 +70,8 @@ export function RadiusField({ onEditEnd }: { onEditEnd(): void }) {
           label={t('radiusInUnit', { unit: distanceUnit.symbol })}
           inputMode="decimal"
           onSubmitEditing={() => onEditEnd()}
-          className="w-[88px] text-right"
+          className="text-right"
+          style={{ width: inputWidth }}
         />
         <Text aria-hidden color="foreground-tertiary">
           {distanceUnit.symbol}

@@ -20,7 +20,7 @@ import { ListRow, ListSection } from '@/shared/ui';
 
 import type { PlaceFormValues } from '../model/place-form';
 import { useLocationSetter } from '../model/use-location-setter';
-import { FormSheet, SHEET_OVERLAP } from './form-sheet';
+import { MapForm, SHEET_OVERLAP } from './map-form';
 
 const MAP_INSETS = { top: 0, bottom: SHEET_OVERLAP };
 
@@ -72,27 +72,24 @@ export function RegionEditor({ onSubmit }: { onSubmit(): void }) {
         style={{ paddingBottom: insets.bottom + SCREEN_MARGIN }}
       >
         <AreaPicker
-          selectedCode={pickerCode ?? homeCountryCode}
+          requiresRegion
+          selectedCode={region?.code ?? null}
+          expandedCode={pickerCode ?? homeCountryCode}
           onSelect={selectArea}
         />
       </View>
     );
   }
   return (
-    <>
-      <View className="min-h-24 flex-1">
-        <RegionMap region={region} />
-      </View>
-      <FormSheet onSubmit={onSubmit}>
-        <ListSection>
-          <ListRow
-            icon={Map}
-            label={t('types.region')}
-            value={getAreaName(region.code)}
-            onPress={() => setPickerCode(region.code)}
-          />
-        </ListSection>
-      </FormSheet>
-    </>
+    <MapForm map={<RegionMap region={region} />} onSubmit={onSubmit}>
+      <ListSection>
+        <ListRow
+          icon={Map}
+          label={t('types.region')}
+          value={getAreaName(region.code)}
+          onPress={() => setPickerCode(region.code)}
+        />
+      </ListSection>
+    </MapForm>
   );
 }

@@ -3,7 +3,7 @@ import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView } from 'react-native';
 
-import { useSkipPlaceStore } from '@/entities/skip-place';
+import { useSkipPlaceStore, type SkipPlaceFields } from '@/entities/skip-place';
 import type { StackScreenProps } from '@/shared/navigation';
 import { Screen, ScreenHeader, useSaveErrorHandler } from '@/shared/ui';
 
@@ -21,9 +21,9 @@ export function SkipPlaceEditorPage({
   const { skipPlaces, addSkipPlace, updateSkipPlace } = useSkipPlaceStore(
     (state) => state
   );
-  const form = usePlaceForm(
-    skipPlaces.find(({ id }) => id === skipPlaceId) ?? { type }
-  );
+  const storedPlace = skipPlaces.find(({ id }) => id === skipPlaceId);
+  const form = usePlaceForm(storedPlace ?? { type });
+  const { isDirty } = form.formState;
   const handleSaveError = useSaveErrorHandler();
   const [isSaved, setIsSaved] = useState(false);
   const Editor = type === 'point' ? PointEditor : RegionEditor;
@@ -33,11 +33,15 @@ export function SkipPlaceEditorPage({
     if (isSaved) navigation.goBack();
   }, [isSaved, navigation]);
 
+  async function savePlace(fields: SkipPlaceFields) {
+    if (skipPlaceId === undefined) await addSkipPlace(fields);
+    // Writing an unchanged form would revert an edit that another phone has made meanwhile.
+    else if (isDirty || !storedPlace)
+      await updateSkipPlace(skipPlaceId, fields);
+    setIsSaved(true);
+  }
   const submitForm = form.handleSubmit((fields) =>
-    (skipPlaceId === undefined
-      ? addSkipPlace(fields)
-      : updateSkipPlace(skipPlaceId, fields)
-    ).then(() => setIsSaved(true), handleSaveError)
+    savePlace(fields).catch(handleSaveError)
   );
 
   return (
@@ -52,9 +56,7 @@ export function SkipPlaceEditorPage({
           <Editor onSubmit={submitForm} />
         </FormProvider>
       </KeyboardAvoidingView>
-      <DiscardChangesSheet
-        hasUnsavedChanges={form.formState.isDirty && !isSaved}
-      />
+      <DiscardChangesSheet hasUnsavedChanges={isDirty && !isSaved} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { useSkipPlaceStore } from '@/entities/skip-place';
 import { AddSkipPlaceButton, SkipPlaceRow } from '@/features/edit-skip-places';
 import type { StackScreenProps } from '@/shared/navigation';
 import {
+  DoubleTapGuard,
   ListSection,
   Screen,
   ScreenFooter,
@@ -46,6 +47,7 @@ export function SkipPlacesPage({ navigation }: StackScreenProps<'SkipPlaces'>) {
       <ScreenFooter>
         <AddSkipPlaceButton variant="filled" />
       </ScreenFooter>
+      <DoubleTapGuard layoutKey={skipPlaces.length} />
     </Screen>
   );
 }
