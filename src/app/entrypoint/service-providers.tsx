@@ -18,6 +18,7 @@ import { LocaleProvider } from '@/shared/i18n';
 import { ThemeColorContext } from '@/shared/ui';
 
 import type { Services } from '../lifecycle';
+import { ColorOverrideProvider } from './color-override-provider';
 
 function createProvider<Value>(
   Context: React.Context<Value>,
@@ -55,7 +56,9 @@ export function ServiceProviders({
   ].reduceRight(
     (content, provider) => cloneElement(provider, undefined, content),
     <QueryClientProvider client={services.queryClient}>
-      <LocaleProvider languageSetting={language}>{children}</LocaleProvider>
+      <LocaleProvider languageSetting={language}>
+        <ColorOverrideProvider>{children}</ColorOverrideProvider>
+      </LocaleProvider>
     </QueryClientProvider>
   );
 }

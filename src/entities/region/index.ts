@@ -2,4 +2,4 @@ export { getAreaFrame } from './model/area-frame';
 export * from './index.domain';
 export * from './ui/region-index-context';
 export { AreaPicker } from './ui/area-picker';
-export { usePlaceLabels } from './ui/use-place-labels';
+export * from './ui/use-place-labels';
