@@ -1,5 +1,2 @@
 export { MAX_IMPORT_MEGABYTES } from './model/export-file';
-export {
-  createRecordTransfer,
-  type ImportResult,
-} from './model/record-transfer';
+export { createRecordTransfer } from './model/record-transfer';

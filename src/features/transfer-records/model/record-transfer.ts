@@ -14,7 +14,7 @@ import {
   type FileRejection,
 } from './export-file';
 
-export type ImportResult =
+type ImportResult =
   | {
       outcome: 'imported';
       /** Added, updated or restored. */
