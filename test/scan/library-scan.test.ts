@@ -21,14 +21,12 @@ function changeTenAssets({ adapters: { photoLibrary }, tripStore }) {
     .forEach((assetId) =>
       photoLibrary.updateAsset(assetId, { isHidden: true })
     );
-  assetIds
-    .slice(6)
-    .forEach((assetId) =>
-      photoLibrary.updateAsset(assetId, {
-        ...PARIS,
-        takenAtMs: Date.UTC(2001, 0, 1),
-      })
-    );
+  assetIds.slice(6).forEach((assetId) =>
+    photoLibrary.updateAsset(assetId, {
+      ...PARIS,
+      takenAtMs: Date.UTC(2001, 0, 1),
+    })
+  );
   photoLibrary.addAssets(
     createAssets([{ time: '2010-05-03T10:00Z', ...PARIS }])
   );
@@ -131,14 +129,12 @@ it('recomputes trips for a new Place to Skip without reading the library', async
     assets: createAssets([{ time: '2024-05-03T10:00Z', ...PARIS }]),
   });
   expect(phone.tripStore.getState().trips).toHaveLength(1);
-  await phone.skipPlaceStore
-    .getState()
-    .addSkipPlace({
-      ...LIBRARY.skipPlaces[0],
-      ...PARIS,
-      validFrom: null,
-      validTo: null,
-    });
+  await phone.skipPlaceStore.getState().addSkipPlace({
+    ...LIBRARY.skipPlaces[0],
+    ...PARIS,
+    validFrom: null,
+    validTo: null,
+  });
   await phone.updateTrips();
 
   expect(phone.tripStore.getState().trips).toEqual([]);

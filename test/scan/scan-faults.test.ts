@@ -199,3 +199,29 @@ it('makes one trip of 20,000 photos with one time and location', async () => {
     await phone.photoRepository.listDayAssetIds('2024-05-03')
   );
 });
+
+it('repeats a failed rescan, and moves trips whose local date has changed', async () => {
+  let isStorageFull = false;
+  const { adapters, regionIndex } = await createScannedPhone({
+    assets: createAssets([{ time: '2024-05-03T16:00Z', ...KYOTO }]),
+    ...applyStorageLimit(createTestAdapters(), () => isStorageFull),
+  });
+  const phone = await launchServices(adapters, {
+    ...regionIndex,
+    locatePoint: (lat, lon) => ({
+      ...regionIndex.locatePoint(lat, lon),
+      tzId: 'UTC',
+    }),
+  });
+  isStorageFull = true;
+  await phone.scanStore.getState().rescanLibrary();
+  expect(phone.tripStore.getState().trips).toMatchObject([
+    { startDate: '2024-05-04' },
+  ]);
+
+  isStorageFull = false;
+  await refreshLibrary(phone);
+  expect(phone.tripStore.getState().trips).toMatchObject([
+    { startDate: '2024-05-03' },
+  ]);
+});

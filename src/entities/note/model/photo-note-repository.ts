@@ -66,7 +66,8 @@ export function createPhotoNoteRepository(
   ) {
     lastPhotoLookup = photoLookup;
     if (await rebuildIndex(photoLookup, isRequired)) onChange(readNotes());
-    await runTransaction(deleteSupersededRecords);
+    // A failed cleanup must not fail a scan; the next call repeats it.
+    await runTransaction(deleteSupersededRecords).catch(noop);
   }
 
   /** Only the author deletes a superseded record, so two phones never delete each other's. */

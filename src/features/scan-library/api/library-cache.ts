@@ -43,6 +43,7 @@ function haveEqualDetectionFields(
       const cached = cachedPhotos[index];
       return (
         comparePhotos(photo, cached) === 0 &&
+        photo.localDate === cached.localDate &&
         photo.lat === cached.lat &&
         photo.lon === cached.lon &&
         photo.altitude === cached.altitude

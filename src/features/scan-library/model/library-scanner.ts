@@ -11,7 +11,7 @@ import {
 
 /** During a scan, `publishChanges` runs at most this often and takes at most this share of the time. */
 const MIN_PUBLISH_INTERVAL_MS = 2000;
-const MAX_PUBLISH_TIME_SHARE = 0.05;
+const MAX_PUBLISH_TIME_SHARE = 0.1;
 
 interface LibraryScannerDependencies {
   cache: LibraryCache;

@@ -93,6 +93,7 @@ export function createScanStore(
       await scanner.scanLibrary(checkpoint, isForced);
       store.setState({ isComplete: true });
     } catch (error) {
+      isRescanRequested ||= isForced;
       const { access } = store.getState();
       const currentAccess = await photoLibrary.getAccess().catch(() => access);
       if (currentAccess === access) handleCacheError(error);
