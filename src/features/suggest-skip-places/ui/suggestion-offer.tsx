@@ -48,7 +48,7 @@ export function SuggestionOffer() {
   const acceptSuggestions = async () => {
     await Promise.all(suggestions.map(({ place }) => addSkipPlace(place)));
     await markAnswered();
-    showToast(t('offer.accepted'));
+    showToast(t('added'));
   };
 
   return (

@@ -38,7 +38,7 @@ export function RegionsMapPage() {
           style={{ backgroundColor: MAP_COLORS.sea }}
         >
           <ActivityIndicator
-            aria-label={t('common:loading')}
+            accessibilityLabel={t('common:loading')}
             color={COLORS['foreground-tertiary']}
           />
         </View>

@@ -5,7 +5,12 @@ import { KeyboardAvoidingView } from 'react-native';
 
 import { useSkipPlaceStore, type SkipPlaceFields } from '@/entities/skip-place';
 import type { StackScreenProps } from '@/shared/navigation';
-import { Screen, ScreenHeader, useSaveErrorHandler } from '@/shared/ui';
+import {
+  Screen,
+  ScreenHeader,
+  showToast,
+  useSaveErrorHandler,
+} from '@/shared/ui';
 
 import { usePlaceForm } from '../model/use-place-form';
 import { DiscardChangesSheet } from './discard-changes-sheet';
@@ -34,10 +39,14 @@ export function SkipPlaceEditorPage({
   }, [isSaved, navigation]);
 
   async function savePlace(fields: SkipPlaceFields) {
-    if (skipPlaceId === undefined) await addSkipPlace(fields);
-    // Writing an unchanged form would revert an edit that another phone has made meanwhile.
-    else if (isDirty || !storedPlace)
+    if (skipPlaceId === undefined) {
+      await addSkipPlace(fields);
+      // The new row is last, and off screen in a long list.
+      showToast(t('added'));
+    } else if (isDirty || !storedPlace) {
+      // Writing an unchanged form would revert an edit that another phone has made meanwhile.
       await updateSkipPlace(skipPlaceId, fields);
+    }
     setIsSaved(true);
   }
   const submitForm = form.handleSubmit((fields) =>

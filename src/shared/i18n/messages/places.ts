@@ -31,6 +31,7 @@ export const places = defineMessages({
     wholeRegion: 'Whole region',
     since: 'From {{date}}',
     until: 'Until {{date}}',
+    added: 'Added to Places to Skip',
     deletePlace: 'Delete {{label}}',
     deleted: 'Deleted {{label}}',
     map: 'Map of the place',
@@ -65,7 +66,6 @@ export const places = defineMessages({
       nameSeparator: ', ',
       accept: 'Skip These Places',
       decline: 'No Thanks',
-      accepted: 'Added to Places to Skip',
     },
   },
   ja: {
@@ -97,6 +97,7 @@ export const places = defineMessages({
     wholeRegion: '全域',
     since: '{{date}}から',
     until: '{{date}}まで',
+    added: '除外する場所に追加しました',
     deletePlace: '「{{label}}」を削除',
     deleted: '「{{label}}」を削除しました',
     map: '場所の地図',
@@ -131,7 +132,6 @@ export const places = defineMessages({
       nameSeparator: '・',
       accept: '除外する',
       decline: '除外しない',
-      accepted: '除外する場所に追加しました',
     },
   },
 });
