@@ -26,15 +26,13 @@ async function generateIcons() {
     'icon.png': sharp(Buffer.from(BACKGROUND_SVG))
       .composite([{ input: logo }])
       .removeAlpha(),
-    'adaptive-icon.png': sharp(logo)
-      .resize(ADAPTIVE_LOGO_SIZE)
-      .extend({
-        top: margin,
-        right: margin,
-        bottom: margin,
-        left: margin,
-        background: 'transparent',
-      }),
+    'adaptive-icon.png': sharp(logo).resize(ADAPTIVE_LOGO_SIZE).extend({
+      top: margin,
+      right: margin,
+      bottom: margin,
+      left: margin,
+      background: 'transparent',
+    }),
     'splash-icon.png': sharp(logo),
   };
   for (const [fileName, image] of Object.entries(images))

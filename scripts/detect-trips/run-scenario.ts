@@ -7,7 +7,7 @@ import {
   type DetectedTrip,
   groupTripsByYear,
 } from '@/entities/trip/index.domain';
-import { detectTrips } from '@/features/detect-trips/index.domain';
+import { detectTrips } from '@/features/detect-trips';
 import { locateAsset } from '@/features/scan-library/index.domain';
 import {
   suggestHome,

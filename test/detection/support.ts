@@ -1,6 +1,6 @@
 import { comparePhotos } from '@/entities/photo/index.domain';
 import { loadBundledRegionIndex } from '@/entities/region/index.domain';
-import { detectTrips } from '@/features/detect-trips/index.domain';
+import { detectTrips } from '@/features/detect-trips';
 import { locateAsset } from '@/features/scan-library/index.domain';
 import { MINUTE_MS } from '@/shared/lib/date';
 import { KM_PER_DEGREE } from '@/shared/lib/geo';

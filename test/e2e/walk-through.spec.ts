@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import mapValues from 'lodash/mapValues';
 
 import * as namespaces from '../../src/shared/i18n/messages';

@@ -10,7 +10,7 @@ import {
   createTripRepository,
   createTripStore,
 } from '@/entities/trip/index.domain';
-import { createTripUpdater } from '@/features/detect-trips/index.domain';
+import { createTripUpdater } from '@/features/detect-trips';
 import { createNoteDraftStore } from '@/features/edit-note/index.domain';
 import { createScanStore } from '@/features/scan-library/index.domain';
 import { createSyncEngine } from '@/features/sync-records/index.domain';

@@ -1,5 +1,2 @@
-export {
-  createPreferenceStore,
-  type PreferenceStore,
-} from './model/preference-store';
+export { createPreferenceStore } from './model/preference-store';
 export type { Home, Preferences } from './model/preference-schema';

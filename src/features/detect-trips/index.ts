@@ -1,1 +1,2 @@
-export * from './index.domain';
+export { detectTrips } from './model/detect-trips';
+export { createTripUpdater } from './api/trip-updater';

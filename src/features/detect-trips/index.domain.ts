@@ -1,2 +1,0 @@
-export { detectTrips } from './model/detect-trips';
-export { createTripUpdater } from './api/trip-updater';
