@@ -25,7 +25,7 @@ export function encodeIntegers(values: readonly number[]): string {
 }
 
 export function decodeIntegers(text: string): number[] {
-  const values: number[] = [];
+  const values = new Array<number>(text.length);
   let valueCount = 0;
   let value = 0;
   let scale = 1;
@@ -40,6 +40,7 @@ export function decodeIntegers(text: string): number[] {
       scale = 1;
     }
   }
+  values.length = valueCount;
   return values;
 }
 

@@ -1,4 +1,4 @@
-/** `memoize` for dense integer keys, where an array is several times as fast as a map without a JIT. */
+/** `memoize` for integer keys. Lodash's cache is several times as slow without a JIT. */
 export function memoizeByIndex<Value>(
   computeValue: (index: number) => Value
 ): (index: number) => Value {

@@ -13,45 +13,54 @@ interface BoundarySplit extends BoundaryShape {
   outside: BoundaryNode;
 }
 
+function appendRuns(
+  runs: number[],
+  vertices: Int16Array,
+  start: number,
+  end: number
+): void {
+  for (let first = start; first < end; first += 2 * EDGES_PER_RUN) {
+    const last = Math.min(first + 2 * EDGES_PER_RUN, end);
+    let minY = vertices[last + 1];
+    let maxY = minY;
+    for (let offset = first + 1; offset < last; offset += 2) {
+      const y = vertices[offset];
+      if (y < minY) minY = y;
+      else if (y > maxY) maxY = y;
+    }
+    runs.push(minY, maxY, first, last);
+  }
+}
+
 function decodeTile(text: string): BoundaryNode {
   const values = decodeIntegers(text);
+  // Shared by all splits. A ring of at least seven values grows by one when it is closed.
+  const vertices = new Int16Array(Math.ceil((values.length * 8) / 7));
   let cursor = 0;
+  let offset = 0;
 
-  function readRing(step: number, vertices: number[], runs: number[]): void {
-    const start = vertices.length;
-    const end = start + values[cursor++] * 2;
-    for (let offset = start, x = 0, y = 0; offset < end; offset += 2) {
-      vertices[offset] = x += decodeZigzag(values[cursor++]) * step;
-      vertices[offset + 1] = y += decodeZigzag(values[cursor++]) * step;
-    }
-    vertices.push(vertices[start], vertices[start + 1]);
-
-    for (let first = start; first < end; first += 2 * EDGES_PER_RUN) {
-      const last = Math.min(first + 2 * EDGES_PER_RUN, end);
-      let minY = vertices[last + 1];
-      let maxY = minY;
-      for (let offset = first + 1; offset < last; offset += 2) {
-        const y = vertices[offset];
-        if (y < minY) minY = y;
-        else if (y > maxY) maxY = y;
+  function readRuns(ringCount: number): number[] {
+    const step = values[cursor++];
+    const runs: number[] = [];
+    for (let ring = 0; ring < ringCount; ring++) {
+      const start = offset;
+      const end = start + values[cursor++] * 2;
+      for (let x = 0, y = 0; offset < end; offset += 2) {
+        vertices[offset] = x += decodeZigzag(values[cursor++]) * step;
+        vertices[offset + 1] = y += decodeZigzag(values[cursor++]) * step;
       }
-      runs.push(minY, maxY, first, last);
+      vertices[offset++] = vertices[start];
+      vertices[offset++] = vertices[start + 1];
+      appendRuns(runs, vertices, start, end);
     }
+    return runs;
   }
 
   function readNode(): BoundaryNode {
     const ringCount = values[cursor++];
     if (ringCount === 0) return values[cursor++];
-    const step = values[cursor++];
-    const vertices: number[] = [];
-    const runs: number[] = [];
-    for (let ring = 0; ring < ringCount; ring++) readRing(step, vertices, runs);
-    return {
-      vertices: new Int16Array(vertices),
-      runs,
-      inside: readNode(),
-      outside: readNode(),
-    };
+    const runs = readRuns(ringCount);
+    return { vertices, runs, inside: readNode(), outside: readNode() };
   }
 
   return readNode();

@@ -22,7 +22,7 @@ const MILLION_CITY_RADIUS_KM = 12;
 const RADIUS_EXPONENT = 0.4;
 const OUTSKIRTS_EXPONENT = 0.3;
 
-const { cos, sin, sqrt } = Math;
+const { cos, max, sin, sqrt } = Math;
 
 /** Earth-centered coordinates, in which the antimeridian and the poles are not special. */
 export type Vector = [x: number, y: number, z: number];
@@ -39,8 +39,9 @@ export interface Site<Value> {
   splitAxis: number;
   lower: Site<Value> | null;
   upper: Site<Value> | null;
-  /** The site of the subtree with the greatest radius, unless it is this one. */
-  largest: Site<Value> | null;
+  /** The greatest values in the subtree. */
+  maxRadius: number;
+  maxOutskirts: number;
 }
 
 export function toVector(lat: number, lon: number): Vector {
@@ -65,9 +66,9 @@ export function estimateCityRadiusKm(population: number): number {
  * Zero at the radius of the site, and steeper beyond it, so that a large city wins its suburbs but
  * not the countryside. Among sites of equal population, the nearest has the least cost.
  */
-function getCost(site: Site<unknown>, distance: number): number {
-  const excess = distance + DISTANCE_OFFSET - site.radius;
-  return excess / (excess < 0 ? site.radius : site.outskirts);
+function getCost(distance: number, radius: number, outskirts: number): number {
+  const excess = distance + DISTANCE_OFFSET - radius;
+  return excess / (excess < 0 ? radius : outskirts);
 }
 
 /** In `table`, which must not be empty, the root of a range of sites is its middle one. */
@@ -86,22 +87,24 @@ export function buildSiteTree<Value>(
       (estimateCityRadiusKm(table[row + SITE_POPULATION]) * UNITS_PER_KM) | 0;
     const lower = start < middle ? buildRange(start, middle) : null;
     const upper = middle + 1 < end ? buildRange(middle + 1, end) : null;
-    let largest = lower?.largest ?? lower;
-    const largestUpper = upper?.largest ?? upper;
-    if (largest && largestUpper && largestUpper.radius > largest.radius)
-      largest = largestUpper;
+    const outskirts =
+      ((radius / UNITS_PER_KM) ** OUTSKIRTS_EXPONENT * UNITS_PER_KM) | 0;
     return {
       value: getValue(middle),
       x: vector[0],
       y: vector[1],
       z: vector[2],
       radius,
-      outskirts:
-        ((radius / UNITS_PER_KM) ** OUTSKIRTS_EXPONENT * UNITS_PER_KM) | 0,
+      outskirts,
       splitAxis: table[row + SITE_SPLIT_AXIS],
       lower,
       upper,
-      largest: largest && largest.radius > radius ? largest : null,
+      maxRadius: max(radius, lower?.maxRadius ?? 0, upper?.maxRadius ?? 0),
+      maxOutskirts: max(
+        outskirts,
+        lower?.maxOutskirts ?? 0,
+        upper?.maxOutskirts ?? 0
+      ),
     };
   }
 
@@ -134,28 +137,34 @@ export function findCandidateSites<Value>(
       splitAxis === 0 ? x - site.x : splitAxis === 1 ? y - site.y : z - site.z;
     const near = planeOffset < 0 ? site.lower : site.upper;
     const far = planeOffset < 0 ? site.upper : site.lower;
-    if (near) visitSubtree(near, gapX, gapY, gapZ);
+    if (near !== null) visitSubtree(near, gapX, gapY, gapZ);
 
-    if (far) {
+    if (far !== null) {
       if (splitAxis === 0) gapX = planeOffset;
       else if (splitAxis === 1) gapY = planeOffset;
       else gapZ = planeOffset;
       const gap = (sqrt(gapX * gapX + gapY * gapY + gapZ * gapZ) | 0) - margin;
-      if (gap > 0 && getCost(site.largest ?? site, gap) > costLimit) return;
+      if (
+        gap > 0 &&
+        getCost(gap, site.maxRadius, site.maxOutskirts) > costLimit
+      )
+        return;
     }
 
     const dx = x - site.x;
     const dy = y - site.y;
     const dz = z - site.z;
     const distance = sqrt(dx * dx + dy * dy + dz * dz) | 0;
-    const minCost = getCost(site, distance > margin ? distance - margin : 0);
+    const { radius, outskirts } = site;
+    const minDistance = distance > margin ? distance - margin : 0;
+    const minCost = getCost(minDistance, radius, outskirts);
     if (minCost <= costLimit) {
       sites.push(site);
       minCosts.push(minCost);
-      const maxCost = getCost(site, distance + margin);
+      const maxCost = getCost(distance + margin, radius, outskirts);
       if (maxCost < costLimit) costLimit = maxCost;
     }
-    if (far) visitSubtree(far, gapX, gapY, gapZ);
+    if (far !== null) visitSubtree(far, gapX, gapY, gapZ);
   }
 
   visitSubtree(root, 0, 0, 0);
@@ -176,7 +185,8 @@ export function selectSite<Value>(
     const dx = position[0] - site.x;
     const dy = position[1] - site.y;
     const dz = position[2] - site.z;
-    const cost = getCost(site, sqrt(dx * dx + dy * dy + dz * dz) | 0);
+    const distance = sqrt(dx * dx + dy * dy + dz * dz) | 0;
+    const cost = getCost(distance, site.radius, site.outskirts);
     if (cost < bestCost || (cost === bestCost && site.value < bestSite.value)) {
       bestCost = cost;
       bestSite = site;
