@@ -30,10 +30,10 @@ import type { LandTopology } from './land-topology';
 const THRESHOLDS_KM2 = {
   low: { vertex: 150, ring: 250 },
   medium: { vertex: 10, ring: 10 },
-  high: { vertex: 0.95, ring: 0 },
+  high: { vertex: 1.2, ring: 0 },
 };
 
-const REDRAWN_VERTEX_WEIGHT = 8;
+const REDRAWN_VERTEX_WEIGHT = 9;
 const MIN_RING_VERTEX_COUNT = 8;
 
 type Position = [number, number];

@@ -6,7 +6,6 @@ import {
   intersectPaths,
   removeSlivers,
   subtractPaths,
-  unitePaths,
   UNITS_PER_KM,
 } from '../geometry/paths';
 import {
@@ -20,7 +19,7 @@ import { createTileIndex, TILE_ROWS, type TileIndex } from '../geometry/tiles';
 const REDRAWN_COUNTRY_CODES = ['JP'];
 const MAX_SMALL_COUNTRY_AREA = 1500 * UNITS_PER_KM ** 2;
 const MIN_ISLET_WIDTH_KM = 0.25;
-const MIN_LAKE_AREA = 100 * UNITS_PER_KM ** 2;
+
 const MIN_HOLE_AREA = 0.2 * UNITS_PER_KM ** 2;
 
 export interface DrawnShape extends RegionShape {
@@ -28,14 +27,11 @@ export interface DrawnShape extends RegionShape {
 }
 
 /** Subtracting each region from the later ones makes neighbors share the vertices of their border. */
-function toDisjointPolygons(
-  shapes: RegionShape[],
-  lakes: Paths64
-): RegionShape[] {
+function toDisjointPolygons(shapes: RegionShape[]): RegionShape[] {
   const polygons: RegionShape[] = [];
   for (const { regionCode, paths } of uniteByRegion(shapes)) {
     const ownPaths = subtractPaths(
-      subtractPaths(paths, lakes),
+      paths,
       polygons.flatMap((polygon) => polygon.paths)
     );
     for (const [ring, ...holes] of groupIntoPolygons(
@@ -68,9 +64,7 @@ export function redrawCoasts(
       const isSmall = areaPaths(sourcePaths) < MAX_SMALL_COUNTRY_AREA;
       if (!isSmall && !REDRAWN_COUNTRY_CODES.includes(countryCode))
         return shapes;
-      const lakes = unitePaths(sourcePaths).filter(
-        (ring) => -area(ring) > MIN_LAKE_AREA
-      );
+
       const polygons = toDisjointPolygons(
         (areasByCountry[countryCode] ?? []).map(
           ({ regionCode, paths, tile }) => ({
@@ -82,8 +76,7 @@ export function redrawCoasts(
                 .flatMap((landmass) => landmass.paths)
             ),
           })
-        ),
-        lakes
+        )
       );
       return [
         ...polygons.map((polygon) => ({ ...polygon, isRedrawn: true })),
