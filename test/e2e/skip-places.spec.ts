@@ -180,3 +180,24 @@ test('a new point starts in the largest city when the home has no region', async
     /^New York/
   );
 });
+
+test('tapping a photo on the map centers the place on it', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({
+    ...LIBRARY,
+    preferences: { homeCountry: 'JP', homeRegion: 'JP-26' },
+  });
+  await openEditor(page, /^Point/);
+  const radius = page.getByRole('textbox', { name: 'Radius in mi' });
+  await radius.fill('4');
+  await radius.press('Enter');
+  await radius.fill('0.1');
+  await page
+    .getByRole('button', { name: 'Move the pin to this photo' })
+    .click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expectKyotoTrip(page, false);
+});

@@ -14,6 +14,7 @@ import { useLocationSetter } from '../model/use-location-setter';
 import { CitySearch } from './city-search';
 import { MapForm, SHEET_OVERLAP } from './map-form';
 import { RadiusField } from './radius-field';
+import { usePhotoSpotMarkers } from './use-photo-spot-markers';
 
 const MAP_INSETS = { top: 60, bottom: SHEET_OVERLAP };
 /** The width of the map, in radii. */
@@ -44,6 +45,14 @@ export function PointEditor({ onSubmit }: { onSubmit(): void }) {
     );
   const fitCircle = () => mapRef.current?.fitBounds(getViewBounds());
   const [initialBounds] = useState(getViewBounds);
+  const pin = {
+    lat,
+    lon,
+    radiusM: toValidRadiusM(radiusText),
+    accessibilityLabel: t('pin'),
+    onMove: setPoint,
+  };
+  const { markers, setBounds } = usePhotoSpotMarkers(pin);
 
   return (
     <MapForm
@@ -53,13 +62,9 @@ export function PointEditor({ onSubmit }: { onSubmit(): void }) {
           accessibilityLabel={t('map')}
           initialBounds={initialBounds}
           insets={MAP_INSETS}
-          pin={{
-            lat,
-            lon,
-            radiusM: toValidRadiusM(radiusText),
-            accessibilityLabel: t('pin'),
-            onMove: setPoint,
-          }}
+          pin={pin}
+          markers={markers}
+          onViewportChange={({ bounds }) => setBounds(bounds)}
         />
       }
       overlay={
