@@ -17,6 +17,10 @@ import { mergeLocalState, readLocalState } from './local-state';
 import type { NoteLiteral, PhoneSetup } from './types';
 
 const NOTE_BATCH_SIZE = 100;
+const JAPANESE_LABELS: Partial<Record<string, string>> = {
+  Home: '自宅',
+  Work: '職場',
+};
 
 type PhoneAdapters = Adapters & { storage: BulkStorage };
 
@@ -42,10 +46,17 @@ async function loadStores({ clock, device, photoLibrary, storage }: Adapters) {
 /** Stores the answers that fit `source`, in place of those preset for another library. */
 export async function completeOnboarding(
   adapters: Adapters,
-  { libraryId, homeCountry, homeRegion, skipPlaces }: LibrarySource,
+  { libraryId, homeCountry, homeRegion, ...source }: LibrarySource,
   stateKey: string
 ): Promise<void> {
   const stores = await loadStores(adapters);
+  const isJapanese = adapters.device
+    .getLocale()
+    .languageTags[0].startsWith('ja');
+  const skipPlaces = source.skipPlaces.map((place) => ({
+    ...place,
+    label: (isJapanese && JAPANESE_LABELS[place.label]) || place.label,
+  }));
   await stores.applySuggestedHome({ homeCountry, homeRegion });
   const previous = readLocalState<LibrarySource>(stateKey);
   for (const place of stores.skipPlaces) {

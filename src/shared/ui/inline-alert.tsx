@@ -17,7 +17,7 @@ export function InlineAlert({ icon, message, actions = [] }: InlineAlertProps) {
   return (
     <View
       role="alert"
-      className="flex-row flex-wrap items-center justify-end gap-x-2 rounded-control bg-accent-subtle px-3 py-1"
+      className="flex-row flex-wrap items-center justify-end gap-x-2 rounded-control border border-accent/30 bg-accent-subtle px-3 py-1"
     >
       <View
         className={`shrink grow flex-row items-center gap-2.5 py-2 ${actions.length > 1 ? 'basis-full' : 'basis-1/2'}`}

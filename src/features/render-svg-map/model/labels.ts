@@ -27,6 +27,8 @@ const MIN_CITY_ZOOM = 3.5;
 const MAX_COUNTRY_ZOOM = 5.5;
 const MAX_LABEL_COUNT = 24;
 const CITY_CANDIDATE_COUNT = 80;
+/** The largest cities in view take precedence over country names. */
+const PRIORITY_CITY_COUNT = 2;
 const MAJOR_CITY_POPULATION = 500_000;
 const MAX_CAPTION_DISTANCE_KM = 25;
 const FONT_SIZE = FONT_SIZES.small[0];
@@ -152,9 +154,11 @@ export function layOutLabels(
   markers: readonly Coordinates[]
 ): MapLabel[] {
   const zoom = getZoom(view.camera);
+  const cityLabels = zoom < MIN_CITY_ZOOM ? [] : listCityLabels(view, markers);
   const candidates = [
+    ...cityLabels.slice(0, PRIORITY_CITY_COUNT),
     ...(zoom < MAX_COUNTRY_ZOOM ? listCountryLabels(view) : []),
-    ...(zoom < MIN_CITY_ZOOM ? [] : listCityLabels(view, markers)),
+    ...cityLabels.slice(PRIORITY_CITY_COUNT),
   ].filter(
     ({ box }) =>
       box.minX > -BOX_PADDING / 2 &&

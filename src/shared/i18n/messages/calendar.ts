@@ -46,6 +46,6 @@ export const calendar = defineMessages({
     emptyMonthDescription: 'この月の旅はありません',
     findingTrips: '旅を探しています…',
     noTrips:
-      '旅はまだありません。位置情報付きの写真を撮るか、読み込んでみましょう。',
+      'まだ旅がありません\n位置情報つきの写真を\n撮るか、取り込んでみましょう',
   },
 });

@@ -21,7 +21,7 @@ export const library = defineMessages({
   ja: {
     accessTitle: '写真へのアクセスを許可してください',
     accessDescription:
-      '撮影した日時と場所から旅を見つけます。写真がこの端末の外に送られることはありません。',
+      '撮影した日時と場所から旅を見つけます。\n写真をこの端末の外に送ることはありません。',
     allowAccess: 'アクセスを許可',
     openSettings: '設定を開く',
     limitedAccess: '選択した写真だけを表示しています。',

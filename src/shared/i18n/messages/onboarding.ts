@@ -32,7 +32,7 @@ export const onboarding = defineMessages({
     skip: 'あとで',
     access: {
       title: '撮りためた写真が、\n旅のカレンダーに。',
-      hint: 'Tabiobiは、撮影した日時と場所から旅を見つけます。はじめに写真へのアクセスを許可してください。',
+      hint: '撮影した日時と場所から、旅を見つけます。\nまずは写真へのアクセスを許可してください。',
       onDevice: '写真はこの端末の中だけで読み取ります',
       noUpload: 'コピーもアップロードもしません',
       noTracking: '広告・データ収集・会員登録はありません',

@@ -27,7 +27,7 @@ export const timeline = defineMessages({
     empty: {
       title: 'この日の写真はありません',
       description:
-        '位置情報のある写真がここに並びます。メモだけ残すこともできます。',
+        '位置情報のある写真がここに並びます。\nメモだけ残すこともできます。',
     },
     loadFailed: '写真を読み込めませんでした',
   },

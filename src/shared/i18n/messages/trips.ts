@@ -59,7 +59,7 @@ export const trips = defineMessages({
     empty: {
       title: 'まだ旅がありません',
       description:
-        '位置情報つきの写真を撮るか、取り込んでください。「除外する場所」の外で撮った写真が旅になります。',
+        '「除外する場所」の外で撮った、\n位置情報つきの写真が旅になります。',
       action: '除外する場所を確認',
     },
     emptyFilter: {
