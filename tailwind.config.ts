@@ -15,6 +15,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset has no module typings.
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise every element declares about 50 `--tw-*` variables, which slows style recalculation.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: { ...COLORS, transparent: 'transparent' },
     // Declared in px because NativeWind's rem is 14 on a phone and 16 in a browser.
