@@ -1,5 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAdapters } from '@/shared/dependencies';
@@ -11,7 +11,11 @@ interface PhotoImageProps extends Omit<ImageProps, 'source' | 'cachePolicy'> {
 }
 
 /** A library photo that fills its parent. Decorative unless it has an `accessibilityLabel`. */
-export function PhotoImage({ assetId, size, ...props }: PhotoImageProps) {
+export const PhotoImage = memo(function PhotoImage({
+  assetId,
+  size,
+  ...props
+}: PhotoImageProps) {
   const { photoLibrary } = useAdapters();
   const source = useMemo(
     () => ({ uri: photoLibrary.getImageUri(assetId, size) }),
@@ -29,4 +33,4 @@ export function PhotoImage({ assetId, size, ...props }: PhotoImageProps) {
       cachePolicy="memory"
     />
   );
-}
+});

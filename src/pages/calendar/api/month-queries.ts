@@ -28,7 +28,7 @@ export function useDayPreviews(month: YearMonth) {
       THUMBNAILS_PER_DAY
     )
   );
-  return useDeferredUnlessUrgent(data);
+  return data;
 }
 
 /** Slides from the photos that `trips` have in `month`. Undefined while loading. */

@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { PhotoImage } from '@/entities/photo';
 import { COLORS } from '@/shared/config';
 
-import { AnimationContext, useCalendar } from '../model/calendar-context';
+import {
+  AnimationContext,
+  UrgentRenderContext,
+  useCalendar,
+} from '../model/calendar-context';
 
 const FADE_IN_DURATION_MS = 150;
 const CROSSFADE_DURATION_MS = 700;
@@ -37,6 +41,10 @@ export const DayThumbnail = memo(function DayThumbnail({
   const { crossfadeTimer } = useCalendar();
   const isCycling = useContext(AnimationContext) && assetIds.length > 1;
   const [tickCount, incrementTickCount] = useReducer((count) => count + 1, 0);
+  // A month that mounts off screen needs no fade-in.
+  const fadeInDurationMs = useContext(UrgentRenderContext)
+    ? FADE_IN_DURATION_MS
+    : 0;
 
   useEffect(() => {
     if (isCycling)
@@ -53,9 +61,8 @@ export const DayThumbnail = memo(function DayThumbnail({
       <PhotoImage
         assetId={assetIds[tickCount % assetIds.length]}
         size="thumbnail"
-        transition={
-          tickCount === 0 ? FADE_IN_DURATION_MS : CROSSFADE_DURATION_MS
-        }
+        loading="eager"
+        transition={tickCount === 0 ? fadeInDurationMs : CROSSFADE_DURATION_MS}
       />
       <View style={styles.scrim} />
     </View>

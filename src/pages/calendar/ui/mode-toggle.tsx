@@ -1,5 +1,6 @@
 import GalleryHorizontal from 'lucide-react-native/icons/gallery-horizontal';
 import GalleryVertical from 'lucide-react-native/icons/gallery-vertical';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +14,11 @@ const TRANSITIONS = {
 } as const;
 
 /** Floats beside the month title, and shows the mode that it switches to. */
-export function ModeToggle({ mode }: { mode: keyof typeof TRANSITIONS }) {
+export const ModeToggle = memo(function ModeToggle({
+  mode,
+}: {
+  mode: keyof typeof TRANSITIONS;
+}) {
   const { t } = useTranslation('calendar');
   const updatePreferences = usePreferenceStore(
     (state) => state.updatePreferences
@@ -34,4 +39,4 @@ export function ModeToggle({ mode }: { mode: keyof typeof TRANSITIONS }) {
       />
     </View>
   );
-}
+});

@@ -1,22 +1,17 @@
+import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
-import type { DayPreview } from '@/entities/photo';
 import type { Trip } from '@/entities/trip';
 import { useLocale } from '@/shared/i18n';
-import { createRequiredContext } from '@/shared/lib/context';
 import type { LocalDate } from '@/shared/lib/date';
 import { Text } from '@/shared/ui';
 
-import { useDayPreviews } from '../api/month-queries';
-import {
-  DAYS_PER_WEEK,
-  layOutMonth,
-  type WeekLayout,
-} from '../model/band-layout';
+import { DAYS_PER_WEEK, layOutMonth } from '../model/band-layout';
 import { useCalendar } from '../model/calendar-context';
+import { GridProvider, useGrid } from '../model/grid-provider';
 import {
   CARD_INSET,
   getWeekHeight,
@@ -25,11 +20,6 @@ import {
 import { getMonthDate, type YearMonth } from '../model/year-month';
 import { DayCell } from './day-cell';
 import { WeekBands } from './week-bands';
-
-const [GridContext, useGrid] = createRequiredContext<{
-  weeks: readonly WeekLayout[];
-  previews?: Partial<Record<LocalDate, DayPreview>>;
-}>('GridContext');
 
 const CALENDAR_THEME = {
   calendarBackground: 'transparent',
@@ -45,27 +35,29 @@ const styles = StyleSheet.create({
 interface MonthGridProps {
   month: YearMonth;
   trips: readonly Trip[];
+  isIncremental: boolean;
 }
 
 /** The day cells, below a layer of bands: a band spans several cells, so no cell can contain it. */
-export function MonthGrid({ month, trips }: MonthGridProps) {
-  const { columnWidth, weekdayHeight } = useCalendar().metrics;
+export function MonthGrid({ month, trips, isIncremental }: MonthGridProps) {
+  const { metrics } = useCalendar();
+  const { columnWidth, weekdayHeight } = metrics;
   const { firstWeekday } = useLocale();
-  const previews = useDayPreviews(month);
   const weeks = useMemo(
     () => layOutMonth(month, trips, firstWeekday),
     [month, trips, firstWeekday]
   );
-  const grid = useMemo(() => ({ weeks, previews }), [weeks, previews]);
+  const height =
+    weekdayHeight + sumBy(weeks, (week) => getWeekHeight(week, metrics));
   return (
     <View
       className="rounded-container border border-separator bg-surface"
       style={styles.card}
     >
-      <View style={{ width: DAYS_PER_WEEK * columnWidth }}>
-        <GridContext value={grid}>
+      <View style={{ width: DAYS_PER_WEEK * columnWidth, height }}>
+        <GridProvider month={month} weeks={weeks} isIncremental={isIncremental}>
           <DayCells month={month} firstWeekday={firstWeekday} />
-        </GridContext>
+        </GridProvider>
         <View style={[styles.bands, { paddingTop: weekdayHeight }]}>
           {weeks.map((week) => (
             <WeekBands key={week.dates[0]} week={week} />
@@ -123,10 +115,11 @@ function WeekdayRow() {
 }
 
 /** Selects one day's data, so that `DayCell` renders again only when that data changes. */
-function GridDay({ date }: { date?: { dateString: LocalDate } }) {
+function GridDay({ date }: { date?: { dateString: LocalDate; day: number } }) {
   const { metrics, noteDates, today } = useCalendar();
-  const { weeks, previews } = useGrid();
-  const localDate = date?.dateString ?? '';
+  const { weeks, previews, cellCount, previewCount } = useGrid();
+  if (!date || date.day > cellCount) return null;
+  const localDate = date.dateString;
   const week = weeks.find(({ dates }) => dates.includes(localDate));
   if (!week) return null;
   return (
@@ -134,7 +127,7 @@ function GridDay({ date }: { date?: { dateString: LocalDate } }) {
       localDate={localDate}
       height={getWeekHeight(week, metrics)}
       metrics={metrics}
-      preview={previews?.[localDate]}
+      preview={date.day <= previewCount ? previews?.[localDate] : undefined}
       hasNote={noteDates.has(localDate)}
       isToday={localDate === today}
     />

@@ -19,6 +19,7 @@ import {
   UrgentRenderContext,
 } from '../model/calendar-context';
 import { SECTION_GAP } from '../model/month-metrics';
+import { useIncrementalCount } from '../model/use-incremental-count';
 import type { YearMonth } from '../model/year-month';
 import { MonthBanner } from './month-banner';
 import { MonthGrid } from './month-grid';
@@ -39,13 +40,21 @@ export function MonthView({ month, isVisible }: MonthViewProps) {
   // Scan progress would keep restarting a time-sliced render of a visible month.
   const [wasVisibleOnMount] = useState(isVisible);
   const isUrgent = wasVisibleOnMount || (isVisible && isScanPending);
-  const [isMounted, setIsMounted] = useState(isUrgent);
-  if (isUrgent && !isMounted) setIsMounted(true);
+  const [isIncremental] = useState(!isVisible || isScanPending);
+  const [isMounted, setIsMounted] = useState(!isIncremental);
+  const urgentFrameCount = useIncrementalCount(isUrgent && !isMounted ? 1 : 0);
+  if (urgentFrameCount > 0 && !isMounted) setIsMounted(true);
   useEffect(() => startTransition(() => setIsMounted(true)), []);
   return (
     <UrgentRenderContext value={isUrgent}>
       <AnimationContext value={isAnimated}>
-        {isMounted && <MonthContent month={month} trips={trips} />}
+        {isMounted && (
+          <MonthContent
+            month={month}
+            trips={trips}
+            isIncremental={isIncremental}
+          />
+        )}
       </AnimationContext>
     </UrgentRenderContext>
   );
@@ -55,9 +64,11 @@ export function MonthView({ month, isVisible }: MonthViewProps) {
 const MonthContent = memo(function MonthContent({
   month,
   trips,
+  isIncremental,
 }: {
   month: YearMonth;
   trips: readonly Trip[];
+  isIncremental: boolean;
 }) {
   const { metrics } = useCalendar();
   return (
@@ -74,7 +85,7 @@ const MonthContent = memo(function MonthContent({
           <MonthBanner month={month} trips={trips} />
         </View>
       )}
-      <MonthGrid month={month} trips={trips} />
+      <MonthGrid month={month} trips={trips} isIncremental={isIncremental} />
     </View>
   );
 }, isEqual);
