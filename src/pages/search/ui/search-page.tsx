@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -17,32 +17,24 @@ import { SearchResults } from './search-results';
 import { SearchStart } from './search-start';
 
 export function SearchPage() {
-  const { t } = useTranslation(['search', 'common']);
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <ScreenHeader title={t('tabs.search')} />
+      <SearchForm />
+    </Screen>
+  );
+}
+
+/** Holds `query`, so that a keystroke synchronously renders only the field. */
+function SearchForm() {
+  const { t } = useTranslation('search');
   const [query, setQuery] = useState('');
   // Results render in an interruptible pass, after the field has shown the keystroke.
   const deferredQuery = useDeferredValue(query);
   const { saveQuery } = useSearchHistory();
-  const placeEntries = usePlaceEntries();
-  const noteEntries = useNoteEntries();
-  const paddingBottom = useTabBarInset();
-
-  function renderContent() {
-    if (toSearchKey(deferredQuery) === '')
-      return <SearchStart onSelectQuery={setQuery} />;
-    if (!placeEntries || !noteEntries)
-      return <LoadingPlaceholder blockHeights={[68, 68, 68]} />;
-    return (
-      <SearchResults
-        query={deferredQuery}
-        placeEntries={placeEntries}
-        {...noteEntries}
-      />
-    );
-  }
-
   return (
-    <Screen>
-      <ScreenHeader title={t('common:tabs.search')} />
+    <>
       <View className="px-4 pb-2">
         <SearchField
           placeholder={t('placeholder')}
@@ -51,15 +43,45 @@ export function SearchPage() {
           onSubmit={() => saveQuery(query)}
         />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="interactive"
-        automaticallyAdjustKeyboardInsets
-      >
-        <View className="gap-5 px-4 pt-3" style={{ paddingBottom }}>
-          {renderContent()}
-        </View>
-      </ScrollView>
-    </Screen>
+      <SearchContent query={deferredQuery} onSelectQuery={setQuery} />
+    </>
   );
 }
+
+const SearchContent = memo(function SearchContent({
+  query,
+  onSelectQuery,
+}: {
+  query: string;
+  onSelectQuery(query: string): void;
+}) {
+  const placeEntries = usePlaceEntries();
+  const noteEntries = useNoteEntries();
+  const paddingBottom = useTabBarInset();
+
+  function renderContent() {
+    if (toSearchKey(query) === '')
+      return <SearchStart onSelectQuery={onSelectQuery} />;
+    if (!placeEntries || !noteEntries)
+      return <LoadingPlaceholder blockHeights={[68, 68, 68]} />;
+    return (
+      <SearchResults
+        query={query}
+        placeEntries={placeEntries}
+        {...noteEntries}
+      />
+    );
+  }
+
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      automaticallyAdjustKeyboardInsets
+    >
+      <View className="gap-5 px-4 pt-3" style={{ paddingBottom }}>
+        {renderContent()}
+      </View>
+    </ScrollView>
+  );
+});
