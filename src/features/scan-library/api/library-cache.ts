@@ -11,6 +11,7 @@ import {
 import type { RegionIndex } from '@/entities/region/index.domain';
 import { TRIP_SCHEMA } from '@/entities/trip/index.domain';
 import { isCorruptionError } from '@/shared/lib/sql';
+import type { SlicedTask } from '@/shared/lib/task';
 import type { SqlDatabase } from '@/shared/ports';
 
 import type { AssetBatch } from '../model/asset-batches';
@@ -110,6 +111,14 @@ export function createLibraryCache({
         ]),
       ]);
       snapshot.startEmpty();
+    },
+
+    /** Loads the map data that `writeBatch` needs in steps: `regionIndex` reads each file on its first query. */
+    *preloadMapData(): SlicedTask<void> {
+      regionIndex.getCity(0);
+      yield;
+      regionIndex.locatePoint(0, 0);
+      yield;
     },
 
     async writeBatch({ assets, staleAssetIds }: AssetBatch): Promise<void> {

@@ -1,4 +1,4 @@
-import { createTimeSlicer } from '@/shared/lib/task';
+import { createTimeSlicer, runInSlices } from '@/shared/lib/task';
 import type { PhotoLibrary } from '@/shared/ports';
 
 import type { LibraryCache, ScanCheckpoint } from '../api/library-cache';
@@ -62,6 +62,7 @@ export function createLibraryScanner({
     checkpoint: ScanCheckpoint,
     isForced: boolean
   ): Promise<void> {
+    if (!checkpoint.isComplete) await runInSlices(cache.preloadMapData());
     // Read before listing, so that the next scan sees the changes made during this one.
     const changeToken = await photoLibrary.getChangeToken();
     const changes =
