@@ -1,4 +1,7 @@
+import './inactive-screens.css';
+
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 
 import { createApp } from '@/app/entrypoint';
 
@@ -12,6 +15,8 @@ import { showSystemBars } from './system-ui/system-bars';
 import { parseUrlParameters, type UrlParameters } from './url-parameters';
 
 async function startApp(parameters: UrlParameters) {
+  // The default on a phone. Without it, a browser keeps painting inactive tabs below the active one.
+  enableScreens();
   if (parameters.systemBars === 'show') showSystemBars();
   const { adapters, controls } = await createPhone(parameters);
   publishControls(controls);

@@ -136,3 +136,25 @@ test('explains denied access, then an empty library', async ({
     page.getByRole('heading', { name: /^No trips yet/ })
   ).toBeVisible();
 });
+
+test('keeps the scroll offset after opening a trip or another tab', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ assets: ASSETS });
+  await openTrips(page);
+  await selectOption(page, '2023');
+  const card = getCards(page).filter({ hasText: 'Kyoto' });
+  const getCardTop = async () => (await card.boundingBox())?.y;
+  await expect(getCards(page)).toHaveCount(4);
+  const expectedTop = (await getCardTop())! - 60;
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, 60);
+  await expect.poll(getCardTop).toBe(expectedTop);
+
+  await card.click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('tab', { name: 'Search' }).click();
+  await openTrips(page);
+  await expect.poll(getCardTop).toBe(expectedTop);
+});
