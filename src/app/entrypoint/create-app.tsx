@@ -1,10 +1,16 @@
 import '../styles/global.css';
 
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ComponentType } from 'react';
+import {
+  startTransition,
+  useEffect,
+  useState,
+  type ComponentType,
+} from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { loadBundledRegionIndex } from '@/entities/region';
 import type { Adapters } from '@/shared/ports';
@@ -14,7 +20,6 @@ import { createServices, loadServices, startServices } from '../lifecycle';
 import { RootNavigator } from '../routing';
 import { RecoveryScreen } from './recovery-screen';
 import { ServiceProviders } from './service-providers';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 export function createApp(adapters: Adapters): ComponentType {
   const services = createServices(adapters, loadBundledRegionIndex());
@@ -27,20 +32,19 @@ export function createApp(adapters: Adapters): ComponentType {
 
     useEffect(() => {
       loading ??= loadServices(services);
-      loading
-        .then(
-          () => setIsLoaded(true),
-          (error: unknown) => {
-            loading = null;
-            showBoundary(error);
-          }
-        )
-        .finally(() => adapters.device.hideSplashScreen());
+      loading.then(
+        () => startTransition(() => setIsLoaded(true)),
+        (error: unknown) => {
+          loading = null;
+          showBoundary(error);
+        }
+      );
     }, [showBoundary]);
-    useEffect(
-      () => (isLoaded ? startServices(services) : undefined),
-      [isLoaded]
-    );
+    useEffect(() => {
+      if (!isLoaded) return;
+      adapters.device.hideSplashScreen();
+      return startServices(services);
+    }, [isLoaded]);
 
     return isLoaded ? <RootNavigator /> : null;
   }
@@ -51,7 +55,10 @@ export function createApp(adapters: Adapters): ComponentType {
         <SafeAreaProvider>
           <StatusBar style="dark" />
           <ServiceProviders services={services}>
-            <ErrorBoundary FallbackComponent={RecoveryScreen}>
+            <ErrorBoundary
+              FallbackComponent={RecoveryScreen}
+              onError={() => adapters.device.hideSplashScreen()}
+            >
               <KeyboardProvider>
                 <AppContent />
               </KeyboardProvider>
