@@ -1,6 +1,6 @@
 import { memo, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import { toSearchKey } from '@/shared/lib/text';
 import {
@@ -76,7 +76,7 @@ const SearchContent = memo(function SearchContent({
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       automaticallyAdjustKeyboardInsets
     >
       <View className="gap-5 px-4 pt-3" style={{ paddingBottom }}>

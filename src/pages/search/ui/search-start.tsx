@@ -8,21 +8,29 @@ import { PhotoImage } from '@/entities/photo';
 import { usePlaceLabels } from '@/entities/region';
 import { useTrips, type Trip } from '@/entities/trip';
 import { useStackNavigation } from '@/shared/navigation';
-import { ListSection, StatusMessage, Text, Touchable } from '@/shared/ui';
+import {
+  ListSection,
+  StatusMessage,
+  Text,
+  Touchable,
+  useFontScale,
+} from '@/shared/ui';
 
 import { RecentSearches } from './recent-searches';
 
 const DESTINATION_COUNT = 9;
+const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
 
 function DestinationTile({ trip }: { trip: Trip }) {
   const navigation = useStackNavigation();
   const { getAreaName } = usePlaceLabels();
+  const isLargeText = useFontScale() > MAX_THREE_COLUMN_FONT_SCALE;
   return (
     <Touchable
       onPress={() =>
         navigation.navigate('PlaceVisits', { areaCode: trip.groupingKey })
       }
-      className="w-1/3 gap-1.5 p-1.5"
+      className={`gap-1.5 p-1.5 ${isLargeText ? 'w-1/2' : 'w-1/3'}`}
     >
       <View className="aspect-square overflow-hidden rounded-control bg-fill-strong">
         <PhotoImage assetId={trip.coverAssetId} size="thumbnail" />
