@@ -225,3 +225,25 @@ it('repeats a failed rescan, and moves trips whose local date has changed', asyn
     { startDate: '2024-05-03' },
   ]);
 });
+
+it.each([false, true])(
+  'counts a photo once when it moves during a scan without change history (hidden: %s)',
+  async (isHidden) => {
+    const phone = await createPhone();
+    const { photoLibrary } = phone.adapters;
+    photoLibrary.addAssets(
+      createAssets([{ time: '2026-12-20T10:00Z', ...KYOTO }])
+    );
+    runAfterFirstBatch(phone, () =>
+      photoLibrary.updateAsset('asset-0', {
+        takenAtMs: Date.UTC(2001, 0, 1),
+        isHidden,
+      })
+    );
+    await refreshLibrary(phone);
+    photoLibrary.expireChangeTokens();
+    await refreshLibrary(phone);
+
+    await expectFreshScanResult(phone);
+  }
+);

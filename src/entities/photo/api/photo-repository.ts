@@ -79,7 +79,9 @@ export function createPhotoRepository(database: SqlDatabase) {
 
     async listLocatedPhotos(): Promise<LocatedPhoto[]> {
       const mirroredPhotos = snapshot.listPhotos();
-      if (mirroredPhotos) return mirroredPhotos;
+      // A photo whose time changed during the scan can be in the snapshot twice.
+      if (mirroredPhotos && mirroredPhotos.length === (await countPhotos()))
+        return mirroredPhotos;
 
       const yieldIfDue = createTimeSlicer();
       const photos: LocatedPhoto[] = [];
@@ -107,7 +109,8 @@ export function createPhotoRepository(database: SqlDatabase) {
       for (;;) {
         const rows = await database.queryRows<[string, number]>(
           `SELECT asset_id, modified_at_ms FROM photo WHERE asset_id > ?
-           UNION ALL SELECT asset_id, modified_at_ms FROM excluded_asset WHERE asset_id > ?
+           UNION ALL SELECT asset_id, modified_at_ms FROM excluded_asset
+           WHERE asset_id > ? AND asset_id NOT IN (SELECT asset_id FROM photo)
            ORDER BY asset_id LIMIT ${PAGE_SIZE}`,
           [lastAssetId, lastAssetId]
         );
@@ -174,12 +177,7 @@ export function createPhotoRepository(database: SqlDatabase) {
       return { oldestDate, newestDate, newestPastDate };
     },
 
-    async countPhotos(): Promise<number> {
-      const [[photoCount]] = await database.queryRows<[number]>(
-        'SELECT COUNT(*) FROM photo'
-      );
-      return photoCount;
-    },
+    countPhotos,
 
     async countExclusions(): Promise<
       { reason: ExclusionReason; assetCount: number }[]
@@ -190,6 +188,13 @@ export function createPhotoRepository(database: SqlDatabase) {
       return rows.map(([reason, assetCount]) => ({ reason, assetCount }));
     },
   };
+
+  async function countPhotos(): Promise<number> {
+    const [[photoCount]] = await database.queryRows<[number]>(
+      'SELECT COUNT(*) FROM photo'
+    );
+    return photoCount;
+  }
 
   async function findPhotos(
     column: 'asset_id' | 'taken_at_ms',

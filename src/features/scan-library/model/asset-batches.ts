@@ -44,21 +44,19 @@ async function* reconcileListing<Item extends AssetVersion>(
   selectAssets: (items: Item[]) => Promise<LibraryAsset[]>
 ): AsyncGenerator<AssetBatch> {
   const listedIds = new Set<string>();
-  let progress: ScanProgress;
+  let progress: ScanProgress = { scannedCount: 0, totalCount: 0 };
   let cursor: string | null = null;
   do {
     const { items, nextCursor, totalCount }: AssetPage<Item> =
       await listPage(cursor);
     const assets = await selectAssets(items);
-    const previousCount = listedIds.size;
-    items.forEach((item) => listedIds.add(item.assetId));
-    const hasRepeatedItems = listedIds.size < previousCount + items.length;
-    const staleAssetIds =
-      cachedVersions.size > 0 || hasRepeatedItems
-        ? assets.map((asset) => asset.assetId)
-        : [];
+    const isCacheEmpty = cachedVersions.size === 0;
+    if (!isCacheEmpty) items.forEach((item) => listedIds.add(item.assetId));
+    const staleAssetIds = isCacheEmpty
+      ? []
+      : assets.map((asset) => asset.assetId);
     progress = {
-      scannedCount: Math.min(listedIds.size, totalCount),
+      scannedCount: Math.min(progress.scannedCount + items.length, totalCount),
       totalCount,
     };
     yield { staleAssetIds, assets, progress };

@@ -70,6 +70,7 @@ export function createLibraryScanner({
         ? await photoLibrary.getChanges(checkpoint.changeToken)
         : null;
 
+    if (changes?.changeToken === checkpoint.changeToken) return;
     if (changes) {
       await writeBatches(
         readAssets(photoLibrary, changes.changedAssetIds),
