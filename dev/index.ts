@@ -20,6 +20,8 @@ async function startApp(parameters: UrlParameters) {
   if (parameters.systemBars === 'show') showSystemBars();
   const { adapters, controls } = await createPhone(parameters);
   publishControls(controls);
+  // The first query waits until sql.js has copied the whole database file into memory.
+  await adapters.database.queryRows('SELECT 1');
   // Benchmarks measure from this mark, which excludes the setup of the stand-ins.
   performance.mark('app-start');
   registerRootComponent(createApp(adapters));

@@ -1,11 +1,16 @@
 import Database from 'better-sqlite3';
 import memoize from 'lodash/memoize';
+import { rmSync } from 'node:fs';
 
 import type { SqlDatabase, SqlValue } from '@/shared/ports';
 
-/** An in-memory SQLite database. */
-export function createNodeDatabase(): SqlDatabase {
-  let database = new Database(':memory:');
+/** A SQLite database with the phone's journal settings; in memory unless it has a `filePath`. */
+export function createNodeDatabase(filePath?: string): SqlDatabase {
+  const openDatabase = () =>
+    new Database(filePath ?? ':memory:').exec(
+      'PRAGMA journal_mode = WAL; PRAGMA synchronous = NORMAL'
+    );
+  let database = openDatabase();
   const prepareStatement = memoize((sql: string) => database.prepare(sql));
   return {
     async queryRows<Row extends SqlValue[]>(
@@ -24,7 +29,8 @@ export function createNodeDatabase(): SqlDatabase {
     async deleteDatabase() {
       prepareStatement.cache.clear?.();
       database.close();
-      database = new Database(':memory:');
+      if (filePath) rmSync(filePath);
+      database = openDatabase();
     },
   };
 }
