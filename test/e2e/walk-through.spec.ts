@@ -98,12 +98,15 @@ for (const language of ['en', 'ja']) {
     context,
     baseURL,
     openApp,
+    expectedErrors,
   }) => {
     test.slow();
     const origins = new Set();
     context.on('request', (request) =>
       origins.add(new URL(request.url()).origin)
     );
+    // Reanimated logs this notice in a development build.
+    expectedErrors.push(/\[Reanimated\] Reduced motion setting is enabled/);
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await openApp({ onboarding: 'show', language });
 
