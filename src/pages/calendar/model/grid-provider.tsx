@@ -9,13 +9,14 @@ import type { WeekLayout } from './band-layout';
 import { useIncrementalCount } from './use-incremental-count';
 import { countDays, type YearMonth } from './year-month';
 
-export const [GridContext, useGrid] = createRequiredContext<{
+const [GridContext, useGrid] = createRequiredContext<{
   weeks: readonly WeekLayout[];
   previews?: Partial<Record<LocalDate, DayPreview>>;
   /** The number of leading days whose cell is mounted, and whose preview is. */
   cellCount: number;
   previewCount: number;
 }>('GridContext');
+export { useGrid };
 
 const DAYS_PER_FRAME = 3;
 
