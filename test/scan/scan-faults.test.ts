@@ -176,13 +176,14 @@ it('dates photos from 1970 and 2099, and does not take the future one as the new
   expect(
     phone.tripStore.getState().trips.map((trip) => trip.startDate)
   ).toEqual(['1970-01-01', '2024-05-03', '2100-01-01']);
+  expect(await phone.photoRepository.listBoundaryDates()).toEqual([
+    '1970-01-01',
+    '2024-05-03',
+    '2100-01-01',
+  ]);
   expect(
-    await phone.photoRepository.getDateExtent(Date.UTC(2027, 0, 1))
-  ).toEqual({
-    oldestDate: '1970-01-01',
-    newestDate: '2100-01-01',
-    newestPastDate: '2024-05-03',
-  });
+    await phone.photoRepository.getNewestPastDate(Date.UTC(2027, 0, 1))
+  ).toBe('2024-05-03');
 });
 
 it('makes one trip of 20,000 photos with one time and location', async () => {

@@ -16,3 +16,4 @@ export {
   toSearchKey,
 } from './model/place-names';
 export { estimateCityRadiusKm, toVector } from './model/site-tree';
+export { listSpellings } from './model/place-names';

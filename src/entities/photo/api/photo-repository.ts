@@ -164,17 +164,13 @@ export function createPhotoRepository(database: SqlDatabase) {
       return rows.map((row) => row[0]);
     },
 
-    /** `newestPastDate` ignores photos dated after `nowMs`. Each date is null when there is no such photo. */
-    async getDateExtent(nowMs: number) {
-      const [[oldestDate, newestDate, newestPastDate]] =
-        await database.queryRows<(LocalDate | null)[]>(
-          `SELECT
-           (SELECT local_date FROM photo ORDER BY taken_at_ms LIMIT 1),
-           (SELECT local_date FROM photo ORDER BY taken_at_ms DESC LIMIT 1),
-           (SELECT local_date FROM photo WHERE taken_at_ms <= ? ORDER BY taken_at_ms DESC LIMIT 1)`,
-          [nowMs]
-        );
-      return { oldestDate, newestDate, newestPastDate };
+    /** The date of the newest photo taken by `nowMs`; null when there is none. */
+    async getNewestPastDate(nowMs: number): Promise<LocalDate | null> {
+      const rows = await database.queryRows<[LocalDate]>(
+        'SELECT local_date FROM photo WHERE taken_at_ms <= ? ORDER BY taken_at_ms DESC LIMIT 1',
+        [nowMs]
+      );
+      return rows.at(0)?.[0] ?? null;
     },
 
     countPhotos,

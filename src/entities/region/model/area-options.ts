@@ -3,14 +3,15 @@ import sortBy from 'lodash/sortBy';
 
 import { findBestMatches, toSearchKey } from '@/shared/lib/text';
 
+import { listSpellings } from './place-names';
 import type { Country, NamedPlace, Region, RegionIndex } from './types';
 
 export type AreaOption = Country | Region;
 
 const HIRAGANA_START = /^[\u3041-\u3096]/;
 
-function getSearchKeys({ name, aliases }: NamedPlace): string[] {
-  return [name.en, name.ja, ...aliases].map(toSearchKey);
+function getSearchKeys(place: NamedPlace): string[] {
+  return listSpellings(place).map(toSearchKey);
 }
 
 /** Lists and searches countries and regions in the order that readers of `language` expect. */

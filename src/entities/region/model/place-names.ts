@@ -30,8 +30,13 @@ export function listSearchTexts({ name, aliases }: NamedPlace): string[] {
   const suffixes = words
     .slice(1)
     .map((_, index) => words.slice(index + 1).join(' '));
-  return [name.en, name.ja, ...aliases, ...suffixes].slice(
+  return [...listSpellings({ name, aliases }), ...suffixes].slice(
     0,
     MAX_SEARCH_KEYS_PER_CITY
   );
+}
+
+/** Both names, then the aliases. The bundled search index depends on this order. */
+export function listSpellings({ name, aliases }: NamedPlace): string[] {
+  return [name.en, name.ja, ...aliases];
 }

@@ -16,8 +16,8 @@ export function useMonthSelection() {
   const { data: extent, isPending } = usePhotoQuery(
     ['calendar-extent'],
     async (repository) => {
-      const [{ newestPastDate }, boundaryDates] = await Promise.all([
-        repository.getDateExtent(clock.getNowMs()),
+      const [newestPastDate, boundaryDates] = await Promise.all([
+        repository.getNewestPastDate(clock.getNowMs()),
         repository.listBoundaryDates(),
       ]);
       return { newestPastDate, boundaryDates };

@@ -1,6 +1,10 @@
 import sortBy from 'lodash/sortBy';
 
-import type { NamedPlace, RegionIndex } from '@/entities/region/index.domain';
+import {
+  listSpellings,
+  type NamedPlace,
+  type RegionIndex,
+} from '@/entities/region/index.domain';
 import { forEachChunk, type SlicedTask } from '@/shared/lib/task';
 import { toSearchKey } from '@/shared/lib/text';
 import type { StackRoutes } from '@/shared/navigation';
@@ -54,7 +58,7 @@ export function* createPlaceEntries(
       if (entry) {
         entry.photoCount += photoCount;
       } else {
-        const spellings = [place.name.en, place.name.ja, ...place.aliases];
+        const spellings = listSpellings(place);
         const placeId =
           typeof id === 'number' ? { cityId: id } : { areaCode: id };
         entries.set(id, {
